@@ -1,0 +1,32 @@
+import {createStore} from 'zustand';
+import type {StoreApi} from 'zustand';
+import {createJSONStorage, persist} from 'zustand/middleware';
+import type {StateStorage} from 'zustand/middleware';
+
+import type {KeyValueStore} from '../platform/PlatformServices';
+
+/** Stored with every value. A release that changes a stored shape raises it and adds a migration. */
+export const STORAGE_FORMAT_VERSION = 1;
+
+export function createStateStorage(storage: KeyValueStore): StateStorage<void> {
+  return {
+    getItem: key => storage.getString(key) ?? null,
+    setItem: (key, value) => storage.setString(key, value),
+    removeItem: key => storage.removeKey(key),
+  };
+}
+
+/** Creates a store that loads from `key` at once and writes synchronously on each `setState`. */
+export function createPersistedStore<State extends object>(
+  storage: KeyValueStore,
+  key: string,
+  initialState: State,
+): StoreApi<State> {
+  return createStore<State>()(
+    persist(() => initialState, {
+      name: key,
+      version: STORAGE_FORMAT_VERSION,
+      storage: createJSONStorage(() => createStateStorage(storage)),
+    }),
+  );
+}
