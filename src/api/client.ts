@@ -27,7 +27,7 @@ declare module 'axios' {
   }
 }
 
-const UNAVAILABLE_STATUSES = [502, 503, 504];
+export const UNAVAILABLE_STATUSES = [502, 503, 504];
 
 /** Requests reject with one of the errors in `errors.ts`, or with axios's `CanceledError`. */
 export function createApiClient({
