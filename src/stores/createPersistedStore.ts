@@ -1,14 +1,20 @@
 import {createStore} from 'zustand';
 import type {StoreApi} from 'zustand';
 import {createJSONStorage, persist} from 'zustand/middleware';
-import type {StateStorage} from 'zustand/middleware';
 
 import type {KeyValueStore} from '../platform/PlatformServices';
 
 /** Stored with every value. A release that changes a stored shape raises it and adds a migration. */
 export const STORAGE_FORMAT_VERSION = 1;
 
-export function createStateStorage(storage: KeyValueStore): StateStorage<void> {
+/** The storage interface of both zustand's and TanStack Query's persistence. */
+interface StateStorage {
+  getItem: (key: string) => string | null;
+  setItem: (key: string, value: string) => void;
+  removeItem: (key: string) => void;
+}
+
+export function createStateStorage(storage: KeyValueStore): StateStorage {
   return {
     getItem: key => storage.getString(key) ?? null,
     setItem: (key, value) => storage.setString(key, value),
