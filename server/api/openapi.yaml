@@ -310,6 +310,15 @@ paths:
               schema: {$ref: '#/components/schemas/Ticket'}
         '204': {$ref: '#/components/responses/RecordDeleted'}
         default: {$ref: '#/components/responses/Failure'}
+  /w/{workspaceId}/tickets/export:
+    parameters:
+      - $ref: '#/components/parameters/WorkspaceId'
+    get:
+      operationId: exportTickets
+      summary: Download all tickets with their cost totals as CSV
+      responses:
+        '200': {$ref: '#/components/responses/CsvFile'}
+        default: {$ref: '#/components/responses/Failure'}
   /w/{workspaceId}/tickets/{ticketId}:
     parameters:
       - $ref: '#/components/parameters/WorkspaceId'
@@ -511,6 +520,49 @@ paths:
             application/json:
               schema: {$ref: '#/components/schemas/Asset'}
         '204': {$ref: '#/components/responses/RecordDeleted'}
+        default: {$ref: '#/components/responses/Failure'}
+  /w/{workspaceId}/assets/export:
+    parameters:
+      - $ref: '#/components/parameters/WorkspaceId'
+    get:
+      operationId: exportAssets
+      summary: Download all assets as CSV
+      responses:
+        '200': {$ref: '#/components/responses/CsvFile'}
+        default: {$ref: '#/components/responses/Failure'}
+  /w/{workspaceId}/assets/import:
+    parameters:
+      - $ref: '#/components/parameters/WorkspaceId'
+    post:
+      operationId: importAssets
+      summary: Create and update assets from a CSV file, matched by inventory number
+      description: >-
+        A file above 5,242,880 bytes, 20,000 rows or 500 columns gets 413. An
+        unreadable file gets 422 with `fieldErrors.file` set to `encoding`,
+        `no_rows` or `unmatched_quote=<line>`. Faulty rows get 422 with
+        `faulty_rows`, and nothing is written, unless `dryRun` or
+        `skipFaultyRows` is set.
+      parameters:
+        - name: dryRun
+          in: query
+          description: Returns the result without writing.
+          schema: {type: boolean}
+      requestBody:
+        required: true
+        content:
+          multipart/form-data:
+            schema:
+              type: object
+              required: [file]
+              properties:
+                file: {type: string, format: binary}
+                options: {$ref: '#/components/schemas/ImportOptions'}
+      responses:
+        '200':
+          description: What was imported or, with `dryRun`, would be.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/ImportResult'}
         default: {$ref: '#/components/responses/Failure'}
   /w/{workspaceId}/assets/{assetId}:
     parameters:
@@ -1051,6 +1103,15 @@ components:
       content:
         application/json:
           schema: {$ref: '#/components/schemas/ErrorBody'}
+    CsvFile:
+      description: Comma-separated UTF-8 with a byte order mark.
+      headers:
+        Content-Disposition:
+          required: true
+          schema: {type: string}
+      content:
+        text/csv:
+          schema: {type: string, format: binary}
     RecordDeleted:
       description: The `Idempotency-Key` repeats an accepted write whose record has since been deleted.
 
@@ -1673,6 +1734,148 @@ components:
           type: array
           items: {$ref: '#/components/schemas/Asset'}
         nextCursor: {type: string, nullable: true}
+
+    # Asset import
+    ImportField:
+      type: string
+      enum:
+        [
+          inventoryNo,
+          name,
+          type,
+          manufacturer,
+          model,
+          serial,
+          site,
+          contract,
+          status,
+          purchaseDate,
+          purchasePrice,
+          notes,
+        ]
+      x-oapi-codegen-extra-tags: {validate: 'omitnil,enum'}
+    DateOrder:
+      type: string
+      enum: [day_first, month_first]
+      x-oapi-codegen-extra-tags: {validate: 'omitnil,enum'}
+    ColumnMapping:
+      type: object
+      required: [field, column]
+      properties:
+        field: {$ref: '#/components/schemas/ImportField'}
+        column:
+          type: string
+          nullable: true
+          description: The name of a column. With null, the field is not imported.
+    ImportOptions:
+      type: object
+      properties:
+        columnMappings:
+          type: array
+          description: A field that is not listed takes the column that is recognized by its name.
+          items: {$ref: '#/components/schemas/ColumnMapping'}
+        dateOrder: {$ref: '#/components/schemas/DateOrder'}
+        defaultSiteId: {$ref: '#/components/schemas/Id'}
+        skipFaultyRows: {type: boolean}
+    ImportColumn:
+      type: object
+      required: [name, sampleValue]
+      properties:
+        name: {type: string, description: Unique within the file.}
+        sampleValue:
+          type: string
+          description: The start of the first non-empty cell.
+    RowErrorCode:
+      type: string
+      enum:
+        [
+          misaligned_row,
+          required,
+          too_short,
+          too_long,
+          duplicate_inventory_no,
+          scientific_notation,
+          missing_site,
+          unknown_contract,
+          ambiguous_reference,
+          unknown_status,
+          invalid_date,
+          ambiguous_date,
+          invalid_price,
+          ambiguous_price,
+          currency_mismatch,
+        ]
+    RowError:
+      type: object
+      required: [line, code, message, value]
+      properties:
+        line: {type: integer, description: The first line of the file is 1.}
+        code: {$ref: '#/components/schemas/RowErrorCode'}
+        message:
+          type: string
+          description: Technical text. The app words its own by `code`.
+        field: {$ref: '#/components/schemas/ImportField'}
+        column:
+          type: string
+          description: Absent for `misaligned_row` and for a field without a column.
+        value: {type: string, description: The start of the cell.}
+        limit:
+          type: integer
+          description: The length limit of `too_short` and `too_long`.
+        firstLine:
+          type: integer
+          description: The earlier line of `duplicate_inventory_no`.
+    ImportResult:
+      type: object
+      required:
+        [
+          createdCount,
+          updatedCount,
+          unchangedCount,
+          faultyRowCount,
+          clearedValueCount,
+          missingSiteCount,
+          rowErrors,
+          headerLine,
+          columns,
+          columnMappings,
+          newSiteNames,
+          newTypeNames,
+          ambiguousDate,
+        ]
+      properties:
+        createdCount: {type: integer}
+        updatedCount: {type: integer}
+        unchangedCount: {type: integer}
+        faultyRowCount: {type: integer}
+        clearedValueCount:
+          type: integer
+          description: The stored values that an empty cell clears.
+        missingSiteCount:
+          type: integer
+          description: The new assets whose row has no site. They take `defaultSiteId`.
+        rowErrors:
+          type: array
+          description: The first 1,000 errors, by line.
+          items: {$ref: '#/components/schemas/RowError'}
+        headerLine: {type: integer}
+        columns:
+          type: array
+          items: {$ref: '#/components/schemas/ImportColumn'}
+        columnMappings:
+          type: array
+          description: One entry for each field.
+          items: {$ref: '#/components/schemas/ColumnMapping'}
+        newSiteNames:
+          type: array
+          items: {type: string}
+        newTypeNames:
+          type: array
+          items: {type: string}
+        ambiguousDate:
+          type: string
+          nullable: true
+          description: A cell of the date column, if that column does not determine `dateOrder`.
 
     # Master data and saved queries
     Site:
