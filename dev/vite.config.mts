@@ -1,0 +1,44 @@
+import {readFileSync} from 'node:fs';
+import type {ClientRequest} from 'node:http';
+
+import {defineConfig} from 'vite';
+import {rnw} from 'vite-plugin-rnw';
+
+const SERVER_PATHS =
+  '^/(w|me|workspaces|invitations|oauth|\\.well-known|healthz|readyz)(/|\\?|$)';
+
+/** Babel is the slowest build step, so it runs only on files that can define a worklet. */
+function selectBabelPlugins(moduleId: string): string[] {
+  const mayDefineWorklet =
+    !moduleId.startsWith('\0') &&
+    /['"]worklet['"]|react-native-(reanimated|gesture-handler)['"]/.test(
+      readFileSync(moduleId.replace(/\?.*/, ''), 'utf8'),
+    );
+  return mayDefineWorklet ? ['react-native-worklets/plugin'] : [];
+}
+
+/** A browser WebSocket cannot send headers, so the stand-in sends its token in the query. */
+function moveTokenToHeader(request: ClientRequest): void {
+  const query = new URLSearchParams(request.path.split('?')[1]);
+  request.setHeader('Authorization', `Bearer ${query.get('accessToken')}`);
+}
+
+export default defineConfig({
+  plugins: [rnw({babel: id => ({plugins: selectBabelPlugins(id)})})],
+  clearScreen: false,
+  build: {minify: false, reportCompressedSize: false},
+  server: {
+    host: '127.0.0.1',
+    strictPort: true,
+    proxy: {
+      [SERVER_PATHS]: {
+        target: `http://127.0.0.1:${process.env.SERVER_PORT ?? 8080}`,
+        ws: true,
+        configure: proxy => proxy.on('proxyReqWs', moveTokenToHeader),
+        // A page load is a link into the app, even where its path is also an API route.
+        bypass: request =>
+          request.headers.accept?.includes('text/html') ? '/' : undefined,
+      },
+    },
+  },
+});
