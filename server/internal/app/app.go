@@ -1,0 +1,46 @@
+// Package app wires the services together from the dependencies that an entry point hands in.
+package app
+
+import (
+	"log/slog"
+
+	"github.com/gofiber/fiber/v3"
+	"gorm.io/gorm"
+
+	"deskrover/server/internal/changefeed"
+	"deskrover/server/internal/httpapi"
+	"deskrover/server/internal/workspace"
+)
+
+// Dependencies holds what differs between production, development and tests.
+type Dependencies struct {
+	DB            *gorm.DB
+	Logger        *slog.Logger
+	Clock         changefeed.Clock
+	Authenticator httpapi.Authenticator
+	Publisher     changefeed.Publisher
+	// TrustedProxies and RequestsPerMinute are described at httpapi.Options.
+	TrustedProxies    []string
+	RequestsPerMinute int
+}
+
+// NewServices returns the services, for the router or for a command that needs no HTTP.
+func NewServices(dependencies Dependencies) httpapi.Services {
+	db := dependencies.DB
+	writer := changefeed.NewWriter(db, dependencies.Publisher, dependencies.Clock)
+	return httpapi.Services{
+		DB:         db,
+		Workspaces: workspace.NewService(db, writer, dependencies.Clock),
+	}
+}
+
+// NewRouter returns the Fiber app that serves the API.
+func NewRouter(dependencies Dependencies) *fiber.App {
+	return httpapi.NewRouter(httpapi.Options{
+		Services:          NewServices(dependencies),
+		Authenticator:     dependencies.Authenticator,
+		Logger:            dependencies.Logger,
+		TrustedProxies:    dependencies.TrustedProxies,
+		RequestsPerMinute: dependencies.RequestsPerMinute,
+	})
+}

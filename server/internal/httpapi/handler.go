@@ -1,0 +1,24 @@
+// Package httpapi serves the contract in api/openapi.yaml. Middleware
+// authenticates and validates, a handler calls one service, and the convert
+// functions turn models into responses.
+package httpapi
+
+import (
+	"gorm.io/gorm"
+
+	"deskrover/server/api"
+	"deskrover/server/internal/workspace"
+)
+
+// Services holds what the handlers call.
+type Services struct {
+	DB         *gorm.DB
+	Workspaces *workspace.Service
+}
+
+type handler struct {
+	api.StrictServerInterface
+	Services
+}
+
+var _ api.StrictServerInterface = (*handler)(nil)

@@ -1,0 +1,93 @@
+// Package workspace creates, lists and edits workspaces.
+package workspace
+
+import (
+	"context"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"deskrover/server/api"
+	"deskrover/server/internal/apperror"
+	"deskrover/server/internal/changefeed"
+	"deskrover/server/internal/database"
+	"deskrover/server/internal/model"
+	"deskrover/server/internal/optional"
+)
+
+const defaultCurrency = "EUR"
+
+// Service holds the operations on workspaces.
+type Service struct {
+	db     *gorm.DB
+	writer *changefeed.Writer
+	clock  changefeed.Clock
+}
+
+// NewService returns a Service.
+func NewService(db *gorm.DB, writer *changefeed.Writer, clock changefeed.Clock) *Service {
+	return &Service{db: db, writer: writer, clock: clock}
+}
+
+// CreateWorkspace creates a workspace that userID owns. If the supplied ID is
+// one of the user's workspaces, it returns that workspace.
+func (s *Service) CreateWorkspace(ctx context.Context, userID uuid.UUID, request api.WorkspaceCreate) (*Summary, error) {
+	workspace := model.Workspace{
+		ID:           model.ResolveID(request.ID),
+		Name:         request.Name,
+		Currency:     defaultCurrency,
+		NextTicketNo: 1,
+		Revision:     1,
+		FeedEpoch:    uuid.New(),
+		CreatedAt:    database.NormalizeTime(s.clock()),
+	}
+	db := s.db.WithContext(ctx)
+	err := db.Transaction(func(tx *gorm.DB) error { return insertWorkspace(tx, &workspace, userID) })
+	if err != nil && !database.IsDuplicateKey(err) {
+		return nil, err
+	}
+	summary, err := FindSummary(db, workspace.ID, userID)
+	if apperror.HasCode(err, api.ErrorCodeWorkspaceNotFound) {
+		return nil, apperror.New(api.ErrorCodeAlreadyExists, "a workspace with id %s already exists", workspace.ID)
+	}
+	return summary, err
+}
+
+// insertWorkspace writes the first revision itself, because a write transaction needs an existing member.
+func insertWorkspace(tx *gorm.DB, workspace *model.Workspace, ownerID uuid.UUID) error {
+	rows := []any{
+		workspace,
+		&model.Member{WorkspaceID: workspace.ID, UserID: ownerID, Role: api.RoleOwner, JoinedAt: workspace.CreatedAt},
+		&model.Change{WorkspaceID: workspace.ID, Resource: api.ResourceMembers, RecordID: ownerID, Revision: workspace.Revision},
+	}
+	for _, row := range rows {
+		if err := tx.Create(row).Error; err != nil {
+			return err
+		}
+	}
+	return nil
+}
+
+// ListWorkspaces returns the workspaces of which userID is a member, ordered by name.
+func (s *Service) ListWorkspaces(ctx context.Context, userID uuid.UUID) ([]Summary, error) {
+	var summaries []Summary
+	err := selectSummaries(s.db.WithContext(ctx), userID).Order("workspaces.name, workspaces.id").Find(&summaries).Error
+	return summaries, err
+}
+
+// UpdateWorkspace changes the name or the default currency. Only an owner may.
+func (s *Service) UpdateWorkspace(ctx context.Context, actor changefeed.Actor, patch api.WorkspacePatch) (*Summary, error) {
+	err := changefeed.RunWriteWithoutResult(ctx, s.writer, actor, func(tx *changefeed.Transaction) error {
+		if err := changefeed.RequireOwner(tx.Role); err != nil {
+			return err
+		}
+		optional.PatchValue(&tx.Workspace.Name, patch.Name)
+		optional.PatchValue(&tx.Workspace.Currency, patch.Currency)
+		tx.MarkWorkspaceChanged()
+		return nil
+	})
+	if err != nil {
+		return nil, err
+	}
+	return FindSummary(s.db.WithContext(ctx), actor.WorkspaceID, actor.UserID)
+}
