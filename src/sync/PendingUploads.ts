@@ -1,0 +1,12 @@
+export interface PendingUpload {
+  id: string;
+  parentId: string;
+}
+
+/** What synchronization needs from the upload queue. */
+export interface PendingUploads {
+  /** Returns every upload that is neither ready nor discarded. */
+  listUploads: () => readonly PendingUpload[];
+  discardUploads: (parentId: string) => void;
+  subscribe: (listener: () => void) => () => void;
+}
