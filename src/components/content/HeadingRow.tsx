@@ -1,0 +1,53 @@
+import type {ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+
+import type {ColorToken} from '../../config/colors';
+import {spacing} from '../../config/metrics';
+import type {TextVariant} from '../../config/typography';
+import type {Action} from '../controls/Action';
+import {TextLink} from '../controls/TextLink';
+import {Typography} from './Typography';
+
+interface Props {
+  title: string;
+  variant: TextVariant;
+  color?: ColorToken;
+  meta?: string;
+  action?: Action;
+}
+
+export function HeadingRow({
+  title,
+  variant,
+  color,
+  meta,
+  action,
+}: Props): ReactElement {
+  return (
+    <View style={styles.row}>
+      <Typography
+        role="heading"
+        variant={variant}
+        color={color}
+        style={styles.title}>
+        {title}
+      </Typography>
+      {meta !== undefined && (
+        <Typography variant="secondary" color="onSurfaceVariant">
+          {meta}
+        </Typography>
+      )}
+      {action && <TextLink {...action} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.row,
+  },
+  title: {flexGrow: 1, flexShrink: 1},
+});

@@ -1,0 +1,26 @@
+import type {ReactElement} from 'react';
+import {Text, type TextProps} from 'react-native';
+
+import type {ColorToken} from '../../config/colors';
+import {useThemeColors} from '../../config/theme';
+import {textStyles, type TextVariant} from '../../config/typography';
+
+interface Props extends TextProps {
+  variant?: TextVariant;
+  color?: ColorToken;
+}
+
+export function Typography({
+  variant = 'body',
+  color = 'onSurface',
+  style,
+  ...textProps
+}: Props): ReactElement {
+  const colors = useThemeColors();
+  return (
+    <Text
+      {...textProps}
+      style={[textStyles[variant], {color: colors[color]}, style]}
+    />
+  );
+}

@@ -1,0 +1,82 @@
+import type {ReactElement} from 'react';
+import {View} from 'react-native';
+
+import {ActionButton} from '../controls/ActionButton';
+import {
+  SingleChoiceList,
+  type SingleChoiceListProps,
+} from '../controls/SingleChoiceList';
+import {BottomSheet} from '../sheets/BottomSheet';
+import {useSheet} from '../sheets/useSheet';
+import type {FieldProps} from './FieldFrame';
+import {PickerField} from './PickerField';
+
+export interface SelectFieldProps<Value extends string>
+  extends FieldProps, Omit<SingleChoiceListProps<Value>, 'renderFooter'> {
+  placeholder?: string;
+  /** The text for a `value` that is not among `options`. */
+  unlistedValueLabel?: string;
+  /** A button below the options. `onPress` is called after the sheet has closed. */
+  create?: {label: string; onPress: (searchText: string) => void};
+}
+
+export function SelectField<Value extends string>({
+  label,
+  error,
+  hint,
+  placeholder,
+  unlistedValueLabel,
+  create,
+  onChange,
+  ...listProps
+}: SelectFieldProps<Value>): ReactElement {
+  const sheet = useSheet();
+  const {options, value, emptyLabel} = listProps;
+  const valueText =
+    value === null
+      ? undefined
+      : (options.find(option => option.value === value)?.label ??
+        unlistedValueLabel);
+
+  function selectValue(selectedValue: Value | null): void {
+    onChange(selectedValue);
+    sheet.close();
+  }
+
+  return (
+    <View>
+      <PickerField
+        label={label}
+        error={error}
+        hint={hint}
+        valueText={valueText}
+        placeholder={placeholder ?? emptyLabel ?? 'Choose'}
+        icon="chevron-down"
+        onPress={sheet.open}
+      />
+      <BottomSheet
+        {...sheet.props}
+        title={label}
+        action={{label: 'Cancel', onPress: sheet.close}}
+        isScrollable={false}>
+        <SingleChoiceList
+          {...listProps}
+          onChange={selectValue}
+          renderFooter={
+            create &&
+            (searchText => (
+              <ActionButton
+                variant="tonal"
+                icon="plus"
+                label={create.label}
+                onPress={() =>
+                  sheet.closeThen(() => create.onPress(searchText))
+                }
+              />
+            ))
+          }
+        />
+      </BottomSheet>
+    </View>
+  );
+}

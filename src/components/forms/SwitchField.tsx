@@ -1,0 +1,33 @@
+import type {ReactElement} from 'react';
+import {Switch} from 'react-native-paper';
+
+import {ListRow} from '../content/ListRow';
+
+export interface SwitchFieldProps {
+  label: string;
+  description?: string;
+  value: boolean;
+  onChange: (value: boolean) => void;
+}
+
+export function SwitchField({
+  label,
+  description,
+  value,
+  onChange,
+}: SwitchFieldProps): ReactElement {
+  return (
+    <ListRow
+      title={label}
+      subtitle={description}
+      action={
+        <Switch
+          aria-label={label}
+          hitSlop={12}
+          value={value}
+          onValueChange={onChange}
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,73 @@
+import {useNavigation} from '@react-navigation/native';
+import {type ReactElement, useContext} from 'react';
+import {StyleSheet, View} from 'react-native';
+
+import {spacing, TOUCH_TARGET_SIZE} from '../../config/metrics';
+import {Typography} from '../content/Typography';
+import {IconAction, type IconActionProps} from '../controls/IconAction';
+import {HeaderSurface} from './HeaderSurface';
+import {PaneContext} from './panes';
+
+const leadingButtons = {
+  back: {icon: 'arrow-left', label: 'Back'},
+  close: {icon: 'close', label: 'Close'},
+  none: undefined,
+} as const;
+
+export interface ScreenHeaderProps {
+  title?: string;
+  leading?: keyof typeof leadingButtons;
+  /** The default returns to the previous screen. */
+  onLeadingPress?: () => void;
+  actions?: readonly IconActionProps[];
+}
+
+export function ScreenHeader({
+  title,
+  leading = 'back',
+  onLeadingPress,
+  actions,
+}: ScreenHeaderProps): ReactElement {
+  const navigation = useNavigation();
+  const leadingButton =
+    useContext(PaneContext) === 'detail' ? undefined : leadingButtons[leading];
+  return (
+    <HeaderSurface>
+      <View style={styles.row}>
+        {leadingButton && (
+          <IconAction
+            {...leadingButton}
+            color="onHeader"
+            onPress={onLeadingPress ?? navigation.goBack}
+          />
+        )}
+        {title !== undefined && (
+          <Typography
+            role="heading"
+            variant="title"
+            color="onHeader"
+            numberOfLines={2}
+            maxFontSizeMultiplier={1.5}
+            style={[styles.title, !leadingButton && styles.indentedTitle]}>
+            {title}
+          </Typography>
+        )}
+        {actions?.map(action => (
+          <IconAction key={action.label} {...action} color="onHeader" />
+        ))}
+      </View>
+    </HeaderSurface>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: TOUCH_TARGET_SIZE,
+    marginBottom: spacing.small,
+    paddingHorizontal: 4,
+  },
+  title: {flex: 1, marginHorizontal: 4},
+  indentedTitle: {marginStart: spacing.row},
+});

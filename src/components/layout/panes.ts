@@ -1,0 +1,22 @@
+import {createContext, useContext} from 'react';
+import {useWindowDimensions} from 'react-native';
+
+import {LIST_PANE_WIDTH, TWO_PANE_MIN_SIZE} from '../../config/metrics';
+
+const MIN_DETAIL_COLUMNS_WIDTH = 700;
+
+export type Pane = 'single' | 'list' | 'detail';
+
+export const PaneContext = createContext<Pane>('single');
+
+export function useIsTwoPane(): boolean {
+  const {width, height} = useWindowDimensions();
+  return width >= TWO_PANE_MIN_SIZE.width && height >= TWO_PANE_MIN_SIZE.height;
+}
+
+export function useHasDetailColumns(): boolean {
+  const {width, fontScale} = useWindowDimensions();
+  const paneWidth =
+    useContext(PaneContext) === 'detail' ? width - LIST_PANE_WIDTH : width;
+  return paneWidth >= MIN_DETAIL_COLUMNS_WIDTH * fontScale;
+}

@@ -1,0 +1,66 @@
+import type {ReactElement, ReactNode} from 'react';
+
+import type {ButtonVariant} from '../../config/colors';
+import type {Action} from '../controls/Action';
+import {ActionButton} from '../controls/ActionButton';
+import {ButtonRow} from '../controls/ButtonRow';
+import {BottomSheet, type SheetProps} from './BottomSheet';
+import {PromptHeader, type PromptHeaderProps} from './PromptHeader';
+import {useCloseThen} from './useCloseThen';
+
+export interface ConfirmPromptProps extends SheetProps, PromptHeaderProps {
+  confirmLabel: string;
+  confirmVariant?: ButtonVariant;
+  isConfirmDisabled?: boolean;
+  /** Called after the prompt has closed. */
+  onConfirm: () => void;
+  cancelLabel?: string;
+  secondaryAction?: Action;
+  children?: ReactNode;
+}
+
+export function ConfirmPrompt({
+  icon,
+  tone = 'error',
+  title,
+  message,
+  confirmLabel,
+  confirmVariant = tone === 'error' ? 'danger' : 'primary',
+  isConfirmDisabled,
+  onConfirm,
+  cancelLabel = 'Cancel',
+  secondaryAction,
+  children,
+  ...props
+}: ConfirmPromptProps): ReactElement {
+  const {closeThen, sheetProps} = useCloseThen(props);
+  return (
+    <BottomSheet
+      {...sheetProps}
+      footer={
+        <ButtonRow>
+          <ActionButton
+            variant="neutral"
+            label={cancelLabel}
+            onPress={sheetProps.onDismiss}
+          />
+          <ActionButton
+            variant={confirmVariant}
+            label={confirmLabel}
+            disabled={isConfirmDisabled}
+            onPress={() => closeThen(onConfirm)}
+          />
+        </ButtonRow>
+      }>
+      <PromptHeader icon={icon} tone={tone} title={title} message={message} />
+      {children}
+      {secondaryAction && (
+        <ActionButton
+          {...secondaryAction}
+          variant="tonal"
+          onPress={() => closeThen(secondaryAction.onPress)}
+        />
+      )}
+    </BottomSheet>
+  );
+}

@@ -1,0 +1,33 @@
+import type {ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+
+import type {Tone} from '../../config/colors';
+import {spacing} from '../../config/metrics';
+import {CenteredMessage} from '../content/CenteredMessage';
+import type {IconName} from '../content/Icon';
+import {IconCircle} from '../content/IconCircle';
+
+export interface PromptHeaderProps {
+  icon: IconName;
+  tone?: Tone;
+  title: string;
+  message: string;
+}
+
+export function PromptHeader({
+  icon,
+  tone,
+  title,
+  message,
+}: PromptHeaderProps): ReactElement {
+  return (
+    <View style={styles.header}>
+      <IconCircle icon={icon} tone={tone} size={64} />
+      <CenteredMessage title={title} message={message} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {alignItems: 'center', gap: spacing.small},
+});

@@ -1,0 +1,87 @@
+import type {ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+
+import {type Tone, toneTokens} from '../../config/colors';
+import {radii, spacing} from '../../config/metrics';
+import {useThemeColors} from '../../config/theme';
+import {Icon, type IconName} from '../content/Icon';
+import {Typography} from '../content/Typography';
+import {OpacityPressable} from '../controls/OpacityPressable';
+
+export interface BannerProps {
+  tone: Tone;
+  icon: IconName;
+  title: string;
+  detail?: string;
+  /** Underlined, unless `hasChevron` is set. */
+  actionLabel?: string;
+  hasChevron?: boolean;
+  onPress?: () => void;
+}
+
+/** A status line for the `banner` slot of ScreenScaffold. It includes its top margin. */
+export function Banner({
+  tone,
+  icon,
+  title,
+  detail,
+  actionLabel,
+  hasChevron,
+  onPress,
+}: BannerProps): ReactElement {
+  const colors = useThemeColors();
+  const {foreground, background} = toneTokens[tone];
+  const content = (
+    <View
+      aria-live="polite"
+      style={[styles.banner, {backgroundColor: colors[background]}]}>
+      <Icon name={icon} size={18} color={foreground} />
+      <View style={styles.body}>
+        <Typography variant="secondary" color={foreground} style={styles.text}>
+          <Typography variant="secondaryBold" color={foreground}>
+            {title}
+          </Typography>
+          {detail !== undefined && ` · ${detail}`}
+        </Typography>
+        {actionLabel !== undefined && (
+          <Typography
+            variant="secondaryBold"
+            color={foreground}
+            style={!hasChevron && styles.underlined}>
+            {actionLabel}
+          </Typography>
+        )}
+      </View>
+      {hasChevron && <Icon name="chevron-right" size={18} color={foreground} />}
+    </View>
+  );
+
+  if (!onPress) {
+    return <View style={styles.target}>{content}</View>;
+  }
+  return (
+    <OpacityPressable onPress={onPress} style={styles.target}>
+      {content}
+    </OpacityPressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: {paddingTop: spacing.row},
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.small,
+    paddingHorizontal: spacing.row,
+    paddingVertical: spacing.cardGap,
+    borderRadius: radii.control,
+  },
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.small,
+  },
+  text: {flexGrow: 1, flexShrink: 1},
+  underlined: {textDecorationLine: 'underline'},
+});

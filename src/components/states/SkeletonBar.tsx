@@ -1,0 +1,24 @@
+import type {ReactElement} from 'react';
+import {type DimensionValue, View} from 'react-native';
+
+import {radii} from '../../config/metrics';
+import {useThemeColors} from '../../config/theme';
+
+interface Props {
+  width: DimensionValue;
+  height: number;
+}
+
+export function SkeletonBar({width, height}: Props): ReactElement {
+  const colors = useThemeColors();
+  return (
+    <View
+      style={{
+        width,
+        height,
+        borderRadius: radii.pill,
+        backgroundColor: colors.surfaceVariant,
+      }}
+    />
+  );
+}
