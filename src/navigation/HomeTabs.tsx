@@ -1,0 +1,17 @@
+import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
+import type {ReactElement} from 'react';
+
+import {AssetListScreen} from '../screens/assets/AssetListScreen';
+import type {HomeTabParams} from './routes';
+import {useTabOptions} from './useTabOptions';
+
+const Tab = createBottomTabNavigator<HomeTabParams>();
+
+export function HomeTabs(): ReactElement {
+  const getTabOptions = useTabOptions();
+  return (
+    <Tab.Navigator screenOptions={getTabOptions}>
+      <Tab.Screen name="Assets" component={AssetListScreen} />
+    </Tab.Navigator>
+  );
+}

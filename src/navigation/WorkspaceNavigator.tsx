@@ -1,0 +1,17 @@
+import {createNativeStackNavigator} from '@react-navigation/native-stack';
+import type {ReactElement} from 'react';
+
+import {HomeTabs} from './HomeTabs';
+import type {WorkspaceStackParams} from './routes';
+import {useStackOptions} from './useStackOptions';
+
+const Stack = createNativeStackNavigator<WorkspaceStackParams>();
+
+export function WorkspaceNavigator(): ReactElement {
+  const screenOptions = useStackOptions();
+  return (
+    <Stack.Navigator screenOptions={screenOptions}>
+      <Stack.Screen name="Home" component={HomeTabs} />
+    </Stack.Navigator>
+  );
+}

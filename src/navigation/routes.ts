@@ -1,0 +1,54 @@
+import type {BottomTabScreenProps} from '@react-navigation/bottom-tabs';
+import type {
+  CompositeScreenProps,
+  NavigatorScreenParams,
+} from '@react-navigation/native';
+import type {NativeStackScreenProps} from '@react-navigation/native-stack';
+
+import type {Category, FileRecord} from '../api/types';
+import type {TicketFilter} from '../domain/ticketFilter';
+
+type FileParams = Pick<FileRecord, 'parentType' | 'parentId'> & {
+  fileId: string;
+};
+type QueryParams = {queryId?: string; filter?: TicketFilter};
+
+export type HomeTabParams = {
+  Tickets: undefined;
+  Queries: undefined;
+  Assets: {siteId?: string; contractId?: string} | undefined;
+  More: undefined;
+};
+
+export type WorkspaceStackParams = {
+  Home: NavigatorScreenParams<HomeTabParams> | undefined;
+  TicketDetail: {ticketId: string};
+  TicketEditor: {ticketId?: string; assetId?: string} | undefined;
+  ImageViewer: FileParams;
+  PdfViewer: FileParams;
+  QueryEditor: QueryParams | undefined;
+  QueryResults: QueryParams;
+  AssetDetail: {assetId: string};
+  AssetEditor: {assetId?: string} | undefined;
+  SiteList: undefined;
+  SiteEditor: {siteId?: string} | undefined;
+  ContractList: undefined;
+  ContractEditor: {contractId?: string} | undefined;
+  CategoryList: undefined;
+  CategoryEditor: {categoryId?: string; kind?: Category['kind']} | undefined;
+  TemplateList: undefined;
+  TemplateEditor: {templateId?: string} | undefined;
+  Members: undefined;
+  ImportExport: undefined;
+  PendingChanges: undefined;
+  Settings: undefined;
+};
+
+export type WorkspaceScreenProps<Name extends keyof WorkspaceStackParams> =
+  NativeStackScreenProps<WorkspaceStackParams, Name>;
+
+export type HomeTabProps<Name extends keyof HomeTabParams> =
+  CompositeScreenProps<
+    BottomTabScreenProps<HomeTabParams, Name>,
+    WorkspaceScreenProps<'Home'>
+  >;
