@@ -18,22 +18,33 @@ export const TICKET_SORT_LABELS: Record<TicketSortOrder, string> = {
   oldest: 'Oldest first',
 };
 
-type Comparator = (left: ListedTicket, right: ListedTicket) => number;
+// Larger than any timestamp, so that the update time only orders equal priorities.
+const PRIORITY_WEIGHT = 1e14;
 
-const compareUpdateTimes: Comparator = (left, right) =>
-  getTicketKeys(right).updatedAtMs - getTicketKeys(left).updatedAtMs;
+/** The ticket with the highest value comes first. */
+function getSortValue(ticket: ListedTicket, order: TicketSortOrder): number {
+  const {createdAtMs, updatedAtMs} = getTicketKeys(ticket);
+  switch (order) {
+    case 'updated':
+      return updatedAtMs;
+    case 'priority':
+      return PRIORITIES.indexOf(ticket.priority) * PRIORITY_WEIGHT + updatedAtMs;
+    case 'newest':
+      return createdAtMs;
+    case 'oldest':
+      return -createdAtMs;
+  }
+}
 
-const compareCreationTimes: Comparator = (left, right) =>
-  getTicketKeys(right).createdAtMs - getTicketKeys(left).createdAtMs;
-
-const COMPARATORS: Record<TicketSortOrder, Comparator> = {
-  updated: compareUpdateTimes,
-  priority: (left, right) =>
-    PRIORITIES.indexOf(right.priority) - PRIORITIES.indexOf(left.priority) ||
-    compareUpdateTimes(left, right),
-  newest: compareCreationTimes,
-  oldest: (left, right) => compareCreationTimes(right, left),
-};
+function sortByOrder<Item extends ListedTicket>(
+  tickets: Item[],
+  order: TicketSortOrder,
+): Item[] {
+  return tickets
+    .map(ticket => ({ticket, sortValue: getSortValue(ticket, order)}))
+    .sort((left, right) => right.sortValue - left.sortValue)
+    .map(({ticket}) => ticket);
+}
 
 /**
  * Returns the unclosed tickets in `order`, then the closed ones by newest update,
@@ -45,7 +56,5 @@ export function sortTickets<Item extends ListedTicket>(
 ): Item[] {
   const unclosedTickets = tickets.filter(({status}) => status !== 'closed');
   const closedTickets = tickets.filter(({status}) => status === 'closed');
-  return unclosedTickets
-    .sort(COMPARATORS[order])
-    .concat(closedTickets.sort(compareUpdateTimes));
+  return sortByOrder(unclosedTickets, order).concat(sortByOrder(closedTickets, 'updated'));
 }
