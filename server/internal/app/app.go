@@ -9,6 +9,7 @@ import (
 
 	"deskrover/server/internal/changefeed"
 	"deskrover/server/internal/httpapi"
+	"deskrover/server/internal/realtime"
 	"deskrover/server/internal/workspace"
 )
 
@@ -19,6 +20,7 @@ type Dependencies struct {
 	Clock         changefeed.Clock
 	Authenticator httpapi.Authenticator
 	Publisher     changefeed.Publisher
+	Hub           *realtime.Hub
 	// TrustedProxies and RequestsPerMinute are described at httpapi.Options.
 	TrustedProxies    []string
 	RequestsPerMinute int
@@ -30,6 +32,7 @@ func NewServices(dependencies Dependencies) httpapi.Services {
 	writer := changefeed.NewWriter(db, dependencies.Publisher, dependencies.Clock)
 	return httpapi.Services{
 		DB:         db,
+		Hub:        dependencies.Hub,
 		Workspaces: workspace.NewService(db, writer, dependencies.Clock),
 	}
 }

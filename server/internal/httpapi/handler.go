@@ -7,12 +7,14 @@ import (
 	"gorm.io/gorm"
 
 	"deskrover/server/api"
+	"deskrover/server/internal/realtime"
 	"deskrover/server/internal/workspace"
 )
 
 // Services holds what the handlers call.
 type Services struct {
 	DB         *gorm.DB
+	Hub        *realtime.Hub
 	Workspaces *workspace.Service
 }
 

@@ -61,6 +61,7 @@ func NewRouter(options Options) *fiber.App {
 	)
 	router.Use("/w/:workspaceId", handlers.requireMembership, compressResponses())
 
+	router.Get("/w/:workspaceId/realtime", handlers.newRealtimeHandler(options.Authenticator))
 	api.RegisterHandlersWithOptions(
 		router,
 		api.NewStrictHandler(handlers, []api.StrictMiddlewareFunc{validateRequests}),
