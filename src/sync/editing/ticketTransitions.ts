@@ -17,15 +17,18 @@ export function isClosedTicket(
   );
 }
 
-/** Removes each Start and Reopen of `ticket` that its status at that point makes redundant. */
+/** If `record` is a ticket, removes each Start and Reopen that its status at that point makes redundant. */
 export function removeRedundantTransitions(
-  mutations: readonly Mutation[],
-  ticket: LocalTicket,
+  mutations: Mutation[],
+  record: EditableRecord | undefined,
   userId: string,
 ): Mutation[] {
-  let expectedTicket = ticket;
+  if (!record || !('comments' in record)) {
+    return mutations;
+  }
+  let expectedTicket = record;
   return mutations.filter(mutation => {
-    if (mutation.recordId !== ticket.id) {
+    if (mutation.recordId !== record.id) {
       return true;
     }
     const isRedundant =

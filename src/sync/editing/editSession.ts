@@ -1,0 +1,111 @@
+import {v4 as generateUuid} from 'uuid';
+
+import {getChangedFields, hasFields} from '../../domain/records';
+import type {
+  EditableResource,
+  FieldValues,
+  FullRecord,
+} from '../../domain/records';
+import {
+  findDraft,
+  getDraftKey,
+  putDraft,
+  removeDrafts,
+} from '../../stores/draftStore';
+import type {Draft} from '../../stores/draftStore';
+import {createMutation} from '../outbox/Mutation';
+import type {Operation} from '../outbox/Mutation';
+import type {SyncContext} from '../SyncContext';
+import {enqueueSave} from './enqueueSave';
+import {getCurrentBase} from './recordBase';
+
+/** One editor's work on one record, from opening to Save. */
+export interface EditSession<R extends EditableResource = EditableResource> {
+  recordId: string;
+  isNew: boolean;
+  /** The record when the session opened. Undefined if it is new or gone. */
+  record: FullRecord<R> | undefined;
+  /** The changed form values of an earlier session. */
+  restoredValues: FieldValues;
+  storeValues: (changedValues: FieldValues) => void;
+  /** Queues the `fields` that differ from `record`, and ends the session. */
+  saveFields: (fields: FieldValues) => {recordId: string; mutationId: string};
+  /** Ends the session. For a new record it also discards the uploads. */
+  discardDraft: () => void;
+}
+
+function createDraft(
+  context: SyncContext,
+  resource: EditableResource,
+  recordId: string | undefined,
+): Draft {
+  return {
+    key: getDraftKey(resource, recordId),
+    id: generateUuid(),
+    recordId: recordId ?? generateUuid(),
+    base: recordId ? getCurrentBase(context, {resource, recordId}) : null,
+    values: {},
+  };
+}
+
+/** Without `recordId`, the session creates a record. */
+export function openEditSession<R extends EditableResource>(
+  context: SyncContext,
+  resource: R,
+  recordId?: string,
+): EditSession<R> {
+  const {records, drafts, pendingUploads} = context;
+  const isNew = recordId === undefined;
+  const record = isNew ? undefined : records.getRecord(resource, recordId);
+  const storedDraft = findDraft(drafts, getDraftKey(resource, recordId));
+  let draft =
+    storedDraft && (isNew || hasFields(storedDraft.values))
+      ? storedDraft
+      : createDraft(context, resource, recordId);
+  let hasEnded = false;
+  // Stored while still empty, so that its base version follows the user's accepted edits.
+  putDraft(drafts, draft);
+
+  function getDraft(): Draft {
+    const currentDraft = findDraft(drafts, draft.key);
+    if (currentDraft?.id === draft.id) {
+      draft = currentDraft;
+    } else {
+      // A second editor further up the navigation stack has used the draft's IDs.
+      draft = {...createDraft(context, resource, recordId), base: draft.base};
+    }
+    return draft;
+  }
+
+  return {
+    recordId: draft.recordId,
+    isNew,
+    record,
+    restoredValues: draft.values,
+    storeValues(values) {
+      if (!hasEnded) {
+        putDraft(drafts, {...getDraft(), values});
+      }
+    },
+    saveFields(fields) {
+      const {id, base, recordId: savedId} = getDraft();
+      const operation: Operation = base
+        ? {kind: 'edit', base, fields: getChangedFields(record ?? {}, fields)}
+        : {kind: 'create', fields};
+      const reference = {resource, recordId: savedId};
+      // The outbox first: if the app stops in between, the next start removes the draft by its ID.
+      enqueueSave(context, createMutation(reference, operation, id));
+      removeDrafts(drafts, savedDraft => savedDraft.id === id);
+      hasEnded = true;
+      return {recordId: savedId, mutationId: id};
+    },
+    discardDraft() {
+      const {key, recordId: discardedId} = getDraft();
+      if (isNew) {
+        pendingUploads.discardUploads(discardedId);
+      }
+      removeDrafts(drafts, discardedDraft => discardedDraft.key === key);
+      hasEnded = true;
+    },
+  };
+}
