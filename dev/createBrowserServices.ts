@@ -1,4 +1,4 @@
-import {version} from '../package.json';
+import {version} from '../app.json';
 import type {PlatformServices} from '../src/platform/PlatformServices';
 import {previewSettings} from './previewSettings';
 import {fakeAuth} from './services/fakeAuth';

@@ -1,0 +1,12 @@
+// Hermes has no crypto.getRandomValues, which uuid needs.
+import 'react-native-get-random-values';
+
+import {AppRegistry} from 'react-native';
+
+import {App} from './App';
+import {name as appName} from './app.json';
+import {createNativeServices} from './src/platform/createNativeServices';
+
+const services = createNativeServices();
+
+AppRegistry.registerComponent(appName, () => () => <App services={services} />);

@@ -1,0 +1,9 @@
+// react-native-blob-util takes plain paths and never percent-decodes. The other libraries take and return encoded URIs.
+
+export function convertPathToUri(path: string): string {
+  return `file://${path.split('/').map(encodeURIComponent).join('/')}`;
+}
+
+export function convertUriToPath(uri: string): string {
+  return decodeURIComponent(uri.replace(/^file:\/\//, ''));
+}
