@@ -73,12 +73,10 @@ test.each([
 });
 
 test('rejects on any other picker error', async () => {
-  jest
-    .mocked(launchImageLibrary)
-    .mockResolvedValue({
-      errorCode: 'others',
-      errorMessage: 'Unsupported file type',
-    });
+  jest.mocked(launchImageLibrary).mockResolvedValue({
+    errorCode: 'others',
+    errorMessage: 'Unsupported file type',
+  });
 
   await expect(imagePicker.selectImages(1)).rejects.toThrow(
     'Unsupported file type',
