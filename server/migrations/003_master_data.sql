@@ -66,6 +66,7 @@ CREATE TABLE IF NOT EXISTS saved_queries (
   asset_id BINARY(36) NULL,
   from_date DATE NULL,
   to_date DATE NULL,
+  updated_by BINARY(36) NOT NULL,
   version INT NOT NULL,
   CONSTRAINT saved_queries_owner FOREIGN KEY (workspace_id, owner_id) REFERENCES members (workspace_id, user_id)
 ) ENGINE = InnoDB DEFAULT CHARSET = utf8mb4 COLLATE = utf8mb4_unicode_ci;

@@ -7,9 +7,12 @@ import (
 	"github.com/gofiber/fiber/v3"
 	"gorm.io/gorm"
 
+	"deskrover/server/internal/asset"
 	"deskrover/server/internal/changefeed"
 	"deskrover/server/internal/httpapi"
+	"deskrover/server/internal/masterdata"
 	"deskrover/server/internal/realtime"
+	"deskrover/server/internal/savedquery"
 	"deskrover/server/internal/workspace"
 )
 
@@ -31,9 +34,12 @@ func NewServices(dependencies Dependencies) httpapi.Services {
 	db := dependencies.DB
 	writer := changefeed.NewWriter(db, dependencies.Publisher, dependencies.Clock)
 	return httpapi.Services{
-		DB:         db,
-		Hub:        dependencies.Hub,
-		Workspaces: workspace.NewService(db, writer, dependencies.Clock),
+		DB:           db,
+		Hub:          dependencies.Hub,
+		Workspaces:   workspace.NewService(db, writer, dependencies.Clock),
+		Assets:       asset.NewService(db, writer),
+		MasterData:   masterdata.NewService(db, writer),
+		SavedQueries: savedquery.NewService(db, writer),
 	}
 }
 

@@ -7,15 +7,21 @@ import (
 	"gorm.io/gorm"
 
 	"deskrover/server/api"
+	"deskrover/server/internal/asset"
+	"deskrover/server/internal/masterdata"
 	"deskrover/server/internal/realtime"
+	"deskrover/server/internal/savedquery"
 	"deskrover/server/internal/workspace"
 )
 
 // Services holds what the handlers call.
 type Services struct {
-	DB         *gorm.DB
-	Hub        *realtime.Hub
-	Workspaces *workspace.Service
+	DB           *gorm.DB
+	Hub          *realtime.Hub
+	Workspaces   *workspace.Service
+	Assets       *asset.Service
+	MasterData   *masterdata.Service
+	SavedQueries *savedquery.Service
 }
 
 type handler struct {

@@ -8,7 +8,11 @@ import (
 	"github.com/shopspring/decimal"
 
 	"deskrover/server/api"
+	"deskrover/server/internal/optional"
 )
+
+// DefaultAssetStatus is the status of an asset that is created without one.
+const DefaultAssetStatus = api.AssetStatusInStock
 
 // Asset is a device in the inventory.
 type Asset struct {
@@ -32,8 +36,7 @@ type Asset struct {
 	Notes          *string
 	CreatedAt      time.Time
 	UpdatedAt      time.Time
-	UpdatedBy      uuid.UUID
-	Version        int
+	Versioning
 
 	// Files is set by PreloadFiles.
 	Files []File `gorm:"->;polymorphic:Parent;polymorphicValue:asset"`
@@ -47,4 +50,11 @@ func (a Asset) RecordKey() RecordKey {
 // FormatLabel returns the text that stands for the asset in a ticket's history.
 func (a Asset) FormatLabel() string {
 	return fmt.Sprintf("%s (%s)", a.Name, a.InventoryNo)
+}
+
+// UpdateDerivedFields sets InventoryKey and SearchText from the other fields.
+func (a *Asset) UpdateDerivedFields() {
+	a.InventoryKey = FoldText(a.InventoryNo)
+	// The line feeds keep a search text from matching across two fields.
+	a.SearchText = FoldText(a.Name + "\n" + a.InventoryNo + "\n" + optional.GetOrDefault(a.Serial, ""))
 }

@@ -15,8 +15,7 @@ type Site struct {
 	Code        string
 	City        *string
 	Active      bool
-	UpdatedBy   uuid.UUID
-	Version     int
+	Versioning
 }
 
 // RecordKey implements Record.
@@ -35,8 +34,7 @@ type Contract struct {
 	EndDate     *Date
 	MonthlyCost *decimal.Decimal
 	Currency    string
-	UpdatedBy   uuid.UUID
-	Version     int
+	Versioning
 }
 
 // RecordKey implements Record.
@@ -50,8 +48,7 @@ type Category struct {
 	WorkspaceID uuid.UUID
 	Name        string
 	Kind        api.CategoryKind
-	UpdatedBy   uuid.UUID
-	Version     int
+	Versioning
 }
 
 // RecordKey implements Record.
@@ -68,8 +65,7 @@ type Template struct {
 	Description string
 	CategoryID  *uuid.UUID
 	Priority    api.Priority
-	UpdatedBy   uuid.UUID
-	Version     int
+	Versioning
 }
 
 // RecordKey implements Record.
@@ -93,7 +89,7 @@ type SavedQuery struct {
 	AssetID     *uuid.UUID
 	FromDate    *Date
 	ToDate      *Date
-	Version     int
+	Versioning
 }
 
 // RecordKey implements Record.
