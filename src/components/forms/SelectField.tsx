@@ -1,15 +1,13 @@
 import type {ReactElement} from 'react';
-import {View} from 'react-native';
 
 import {ActionButton} from '../controls/ActionButton';
 import {
   SingleChoiceList,
   type SingleChoiceListProps,
 } from '../controls/SingleChoiceList';
-import {BottomSheet} from '../sheets/BottomSheet';
 import {useSheet} from '../sheets/useSheet';
 import type {FieldProps} from './FieldFrame';
-import {PickerField} from './PickerField';
+import {SheetField} from './SheetField';
 
 export interface SelectFieldProps<Value extends string>
   extends FieldProps, Omit<SingleChoiceListProps<Value>, 'renderFooter'> {
@@ -44,39 +42,28 @@ export function SelectField<Value extends string>({
   }
 
   return (
-    <View>
-      <PickerField
-        label={label}
-        error={error}
-        hint={hint}
-        valueText={valueText}
-        placeholder={placeholder ?? emptyLabel ?? 'Choose'}
-        icon="chevron-down"
-        onPress={sheet.open}
+    <SheetField
+      sheet={sheet}
+      label={label}
+      error={error}
+      hint={hint}
+      valueText={valueText}
+      placeholder={placeholder ?? emptyLabel}>
+      <SingleChoiceList
+        {...listProps}
+        onChange={selectValue}
+        renderFooter={
+          create &&
+          (searchText => (
+            <ActionButton
+              variant="tonal"
+              icon="plus"
+              label={create.label}
+              onPress={() => sheet.closeThen(() => create.onPress(searchText))}
+            />
+          ))
+        }
       />
-      <BottomSheet
-        {...sheet.props}
-        title={label}
-        action={{label: 'Cancel', onPress: sheet.close}}
-        isScrollable={false}>
-        <SingleChoiceList
-          {...listProps}
-          onChange={selectValue}
-          renderFooter={
-            create &&
-            (searchText => (
-              <ActionButton
-                variant="tonal"
-                icon="plus"
-                label={create.label}
-                onPress={() =>
-                  sheet.closeThen(() => create.onPress(searchText))
-                }
-              />
-            ))
-          }
-        />
-      </BottomSheet>
-    </View>
+    </SheetField>
   );
 }

@@ -1,0 +1,25 @@
+import {memoizeByIdentity} from './memoizeByIdentity';
+import {getRecordName, type ListedRecord} from './records';
+
+const PADDED_NUMBER_LENGTH = 12;
+
+// Comparing precomputed keys avoids Intl.Collator, which on Hermes calls native code for each comparison.
+const getSortKey = memoizeByIdentity((record: ListedRecord) =>
+  `${getRecordName(record)}\n${'inventoryNo' in record ? record.inventoryNo : ''}`
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .toLowerCase()
+    .replace(/\d+/g, digits => digits.padStart(PADDED_NUMBER_LENGTH, '0')),
+);
+
+/** Ignores case and accents, and orders "Laptop 2" before "Laptop 10". Equally named assets follow their inventory numbers. */
+export function sortByName<Item extends ListedRecord>(
+  records: readonly Item[],
+): Item[] {
+  return records
+    .map(record => ({record, key: getSortKey(record)}))
+    .sort((left, right) =>
+      left.key < right.key ? -1 : Number(left.key > right.key),
+    )
+    .map(({record}) => record);
+}

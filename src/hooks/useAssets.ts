@@ -1,0 +1,48 @@
+import {useMemo} from 'react';
+
+import type {Asset} from '../api/types';
+import {type AssetFilter, filterAssets} from '../domain/assetFilter';
+import {sortByName} from '../domain/nameSort';
+import {getTicketKeys, type ListedTicket} from '../domain/ticketKeys';
+import {useRecords} from './useRecords';
+import {useWorkspaceRuntime} from './useRuntime';
+
+export interface AssetMatches {
+  /** Sorted by name. */
+  matches: Asset[];
+  /** The number of assets in the workspace, whether or not they match. */
+  totalCount: number;
+}
+
+export function useAssetMatches(filter: AssetFilter): AssetMatches {
+  const assets = useRecords('assets');
+  const sortedAssets = useMemo(() => sortByName(assets), [assets]);
+  const matches = useMemo(
+    () => filterAssets(sortedAssets, filter),
+    [sortedAssets, filter],
+  );
+  return {matches, totalCount: assets.length};
+}
+
+/** Returns a getter for event handlers. It reads one asset without parsing the collection. */
+export function useAssetLookup(): (assetId: string) => Asset | undefined {
+  const {records} = useWorkspaceRuntime();
+  return assetId => records.getListedRecord('assets', assetId);
+}
+
+/** Returns the asset's open and in-progress tickets, newest update first. */
+export function useUnclosedAssetTickets(assetId: string): ListedTicket[] {
+  const tickets = useRecords('tickets');
+  return useMemo(
+    () =>
+      tickets
+        .filter(
+          ticket => ticket.assetId === assetId && ticket.status !== 'closed',
+        )
+        .sort(
+          (left, right) =>
+            getTicketKeys(right).updatedAtMs - getTicketKeys(left).updatedAtMs,
+        ),
+    [tickets, assetId],
+  );
+}
