@@ -4,6 +4,8 @@ export const MAX_FILE_SIZE_BYTES = 5 * 1024 * 1024;
 export const CHUNK_SIZE_BYTES = 700 * 1024;
 export const MAX_FILE_COUNT = {ticket: 20, asset: 30} as const;
 
+export const DOWNLOAD_CACHE_SIZE_BYTES = 300 * 1024 * 1024;
+
 export const IMAGE_MAX_EDGE_PIXELS = 2000;
 export const IMAGE_JPEG_QUALITY = 0.8;
 

@@ -4,8 +4,10 @@ import {hasFields} from '../domain/records';
 import type {PlatformServices} from '../platform/PlatformServices';
 import {createSync} from '../sync/createSync';
 import type {Sync, SyncOptions} from '../sync/createSync';
-import type {PendingUploads} from '../sync/PendingUploads';
+import {createUploadStore} from '../uploads/uploadStore';
 import type {WorkspaceStorage} from './accountStorage';
+import {createFileRuntime} from './createFileRuntime';
+import type {FileRuntime} from './createFileRuntime';
 
 interface WorkspaceRuntimeOptions extends Omit<
   SyncOptions,
@@ -22,7 +24,7 @@ export interface UnsentWork {
 }
 
 /** Everything that belongs to one user in one workspace. It has no side effects before `start`. */
-export interface WorkspaceRuntime extends Sync {
+export interface WorkspaceRuntime extends Sync, FileRuntime {
   workspaceId: string;
   countUnsentWork: () => UnsentWork;
 }
@@ -31,16 +33,36 @@ export function createWorkspaceRuntime({
   services,
   ...options
 }: WorkspaceRuntimeOptions): WorkspaceRuntime {
-  const pendingUploads: PendingUploads = {
-    listUploads: () => [],
-    discardUploads: () => undefined,
-    subscribe: () => () => undefined,
-  };
+  // Not `sync.durableStore`: a photo must be recorded even if the session ends while the camera is open.
+  const uploadStore = createUploadStore(options.storage.durableStore);
   const sync = createSync({
     ...options,
     openSocket: services.openSocket,
-    pendingUploads,
+    pendingUploads: {
+      listUploads: uploadStore.listUploads,
+      subscribe: uploadStore.stateStore.subscribe,
+      discardUploads,
+    },
+    onPullComplete: () => void files.prefetchThumbnails(),
   });
+  const files = createFileRuntime({
+    services,
+    storage: options.storage,
+    uploadStore,
+    sync,
+  });
+
+  function discardUploads(parentId: string): void {
+    uploadStore
+      .listUploads()
+      .filter(upload => upload.parentId === parentId)
+      .forEach(({id}) => void files.uploads.discardUpload(id));
+  }
+
+  async function clearCache(): Promise<void> {
+    await files.downloads.clear();
+    await sync.clearCache();
+  }
 
   function start(): void {
     const subscription = AppState.addEventListener('change', state =>
@@ -48,6 +70,8 @@ export function createWorkspaceRuntime({
     );
     sync.stopSignal.addEventListener('abort', () => subscription.remove());
     sync.start();
+    files.uploads.start();
+    void files.downloads.initialize();
   }
 
   function countUnsentWork(): UnsentWork {
@@ -55,9 +79,16 @@ export function createWorkspaceRuntime({
     return {
       mutationCount: sync.outbox.getState().mutations.length,
       draftCount: drafts.filter(({values}) => hasFields(values)).length,
-      uploadCount: pendingUploads.listUploads().length,
+      uploadCount: uploadStore.listUploads().length,
     };
   }
 
-  return {...sync, workspaceId: options.workspaceId, start, countUnsentWork};
+  return {
+    ...sync,
+    ...files,
+    workspaceId: options.workspaceId,
+    start,
+    clearCache,
+    countUnsentWork,
+  };
 }

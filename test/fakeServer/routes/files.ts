@@ -7,7 +7,6 @@ import {
 import {buildFileRecord, getTimestamp} from '../../factories';
 import type {FakeWorkspace, StoredFile} from '../FakeWorkspace';
 import {NO_CONTENT, RouteError} from '../http';
-import type {FakeResponse} from '../http';
 import type {Routes, WorkspaceRequest} from '../route';
 import {checkUnclosed, rejectField} from '../rules';
 import {
@@ -71,12 +70,14 @@ function checkContent(
   }
 }
 
-function respondWithContent({workspace, id}: WorkspaceRequest): FakeResponse {
+function readReadyContent({workspace, id}: WorkspaceRequest): Buffer {
   if (getStoredFile(workspace, id).record.state !== 'ready') {
     throw new RouteError('not_found');
   }
-  return {status: 200, body: readFileContent(workspace, id)};
+  return readFileContent(workspace, id);
 }
+
+const JPEG_SIGNATURE = Buffer.from([0xff, 0xd8, 0xff]);
 
 export const fileRoutes: Routes = {
   'POST /files': (request: WorkspaceRequest<Schemas['FileCreate']>) => {
@@ -140,6 +141,13 @@ export const fileRoutes: Routes = {
     return NO_CONTENT;
   },
 
-  'GET /files/:id/content': respondWithContent,
-  'GET /files/:id/thumbnail': respondWithContent,
+  'GET /files/:id/content': request => ({
+    status: 200,
+    body: readReadyContent(request),
+  }),
+
+  'GET /files/:id/thumbnail': request => ({
+    status: 200,
+    body: Buffer.concat([JPEG_SIGNATURE, readReadyContent(request)]),
+  }),
 };
