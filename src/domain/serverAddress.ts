@@ -41,3 +41,8 @@ export function parseServerAddress(
     serverUrl: `${scheme}://${host.toLowerCase()}${portSuffix}${basePath}`,
   };
 }
+
+/** Omits `https://`, so that only an insecure address shows its scheme. */
+export function formatServerUrl(serverUrl: string): string {
+  return serverUrl.replace('https://', '');
+}

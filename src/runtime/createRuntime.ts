@@ -3,6 +3,8 @@ import {createAppearanceStore} from '../stores/appearanceStore';
 import type {AppearanceStore} from '../stores/appearanceStore';
 import {createConnectionStore} from '../stores/connectionStore';
 import type {ConnectionStore} from '../stores/connectionStore';
+import {createLinkStore, subscribeToLinks} from '../stores/linkStore';
+import type {LinkStore} from '../stores/linkStore';
 import {createSessionStore} from '../stores/sessionStore';
 import {createSession} from './createSession';
 import type {Session} from './createSession';
@@ -13,6 +15,7 @@ export interface Runtime {
   services: PlatformServices;
   connectionStore: ConnectionStore;
   appearanceStore: AppearanceStore;
+  linkStore: LinkStore;
   session: Session;
   stop: () => void;
 }
@@ -27,6 +30,8 @@ export async function createRuntime(
   const unsubscribeFromConnectivity = services.connectivity.subscribe(
     isConnected => connectionStore.setState({isConnected}),
   );
+  const linkStore = createLinkStore();
+  const unsubscribeFromLinks = subscribeToLinks(linkStore);
   const session = createSession({
     services,
     openStore,
@@ -41,9 +46,11 @@ export async function createRuntime(
     services,
     connectionStore,
     appearanceStore: createAppearanceStore(deviceStore),
+    linkStore,
     session,
     stop: () => {
       unsubscribeFromConnectivity();
+      unsubscribeFromLinks();
       session.activeAccountStore.getState().account?.stop();
     },
   };

@@ -21,8 +21,8 @@ export interface Session {
   store: SessionStore;
   activeAccountStore: StoreApi<{account: AccountRuntime | null}>;
   signIn: (serverUrl: string) => Promise<SignInResult>;
-  /** Works offline, and deletes all local data of the user. */
-  signOut: () => Promise<void>;
+  /** Works offline, and deletes all local data of `account`, also when its session has already ended. */
+  signOut: (account: AccountRuntime) => Promise<void>;
 }
 
 interface SessionOptions {
@@ -96,11 +96,7 @@ export function createSession({
     return result;
   }
 
-  async function signOut(): Promise<void> {
-    const {account} = activeAccountStore.getState();
-    if (account === null) {
-      return;
-    }
+  async function signOut(account: AccountRuntime): Promise<void> {
     stopAccount({hasExpired: false});
     await Promise.all([
       account.deleteLocalData(),
