@@ -23,6 +23,14 @@ export function useSyncStatus(): SyncStatus {
   return {hasLoaded, pullError};
 }
 
+export function useLastPullTime(): number | undefined {
+  const {cache} = useWorkspaceRuntime();
+  return useSyncExternalStore(
+    cache.subscribe,
+    () => cache.getPosition()?.pulledAtMs,
+  );
+}
+
 /** For pull-to-refresh and Retry: sends the outbox and pulls. */
 export function useRefresh(): {isRefreshing: boolean; onRefresh: () => void} {
   const {pullChanges, sendMutations} = useWorkspaceRuntime();

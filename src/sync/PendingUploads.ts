@@ -5,7 +5,7 @@ export interface PendingUpload {
 
 /** What synchronization needs from the upload queue. */
 export interface PendingUploads {
-  /** Returns every upload that is neither ready nor discarded. */
+  /** Returns every upload that is neither ready nor discarded. The list keeps its identity until it changes. */
   listUploads: () => readonly PendingUpload[];
   discardUploads: (parentId: string) => void;
   subscribe: (listener: () => void) => () => void;

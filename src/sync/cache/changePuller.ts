@@ -43,6 +43,7 @@ export function storeChangePage(cache: RecordCache, page: ChangePage): void {
   cache.putPosition({
     cursor: page.nextCursor,
     revision: page.revision,
+    pulledAtMs: Date.now(),
     hasLoaded: position?.hasLoaded || !page.hasMore,
   });
 }

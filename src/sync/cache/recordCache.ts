@@ -13,6 +13,7 @@ import type {TicketDetails} from './ticketParts';
 interface FeedPosition {
   cursor: string;
   revision: number;
+  pulledAtMs: number;
   /** Whether a pull has reached the end of the feed since the cache was empty. */
   hasLoaded: boolean;
 }

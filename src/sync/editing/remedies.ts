@@ -1,9 +1,24 @@
+import {v4 as generateUuid} from 'uuid';
+
+import type {EditableRecord} from '../../domain/records';
 import {removeDrafts} from '../../stores/draftStore';
 import {listDependents} from '../outbox/dependencies';
-import {hasUnknownOutcome, renewMutation} from '../outbox/Mutation';
+import {
+  createMutation,
+  hasUnknownOutcome,
+  renewMutation,
+} from '../outbox/Mutation';
 import type {Mutation} from '../outbox/Mutation';
-import {findMutation, replaceMutations} from '../outbox/outboxStore';
+import {
+  findMutation,
+  listRecordMutations,
+  replaceMutations,
+} from '../outbox/outboxStore';
 import type {SyncContext} from '../SyncContext';
+import {findConflict} from './findConflict';
+import {isClosedTicket} from './ticketTransitions';
+
+export type Remedy = 'review' | 'reopen' | 'edit' | 'recreate' | 'retry';
 
 /** What else goes when a mutation is discarded. */
 export interface DiscardScope {
@@ -11,6 +26,32 @@ export interface DiscardScope {
   /** The records that will never be created. */
   abandonedIds: string[];
   uploadCount: number;
+}
+
+/** Returns what the user can do about a rejected mutation, besides discarding it. */
+export function getRemedy(
+  rejected: Mutation,
+  cachedRecord: EditableRecord | undefined,
+): Remedy {
+  const {kind, resource, rejection} = rejected;
+  switch (rejection?.code) {
+    case 'stale_version':
+      return findConflict([rejected], cachedRecord) ? 'review' : 'retry';
+    case 'ticket_closed':
+    case 'invalid_transition':
+      return isClosedTicket(cachedRecord) && kind !== 'reopen'
+        ? 'reopen'
+        : 'retry';
+    case 'validation_failed':
+    case 'inventory_used':
+      return kind === 'create' || (kind === 'edit' && cachedRecord)
+        ? 'edit'
+        : 'retry';
+    case 'not_found':
+      return kind === 'edit' && resource !== 'tickets' ? 'recreate' : 'retry';
+    default:
+      return 'retry';
+  }
 }
 
 /** Sends a rejected mutation again: under the same key if the server may have applied it, else under a new one. */
@@ -22,6 +63,31 @@ export function retryMutation({outbox}: SyncContext, mutationId: string): void {
     return hasUnknownOutcome(mutation)
       ? {...mutation, rejection: null}
       : renewMutation(mutation);
+  });
+}
+
+/** Replaces the pending edits of a record that someone else has deleted with the create of a copy. */
+export function recreateRecord({outbox}: SyncContext, recordId: string): void {
+  const edits = listRecordMutations(outbox, recordId).filter(
+    mutation => mutation.kind === 'edit',
+  );
+  const [firstEdit] = edits;
+  if (!firstEdit) {
+    return;
+  }
+  const fields = edits.reduce(
+    (mergedFields, edit) => ({...mergedFields, ...edit.fields}),
+    firstEdit.base.fields,
+  );
+  const create = createMutation(
+    {resource: firstEdit.resource, recordId: generateUuid()},
+    {kind: 'create', fields},
+  );
+  replaceMutations(outbox, mutation => {
+    if (mutation.recordId !== recordId) {
+      return mutation;
+    }
+    return mutation === firstEdit ? create : [];
   });
 }
 

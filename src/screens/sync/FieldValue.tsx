@@ -1,0 +1,39 @@
+import type {ReactElement} from 'react';
+import {View} from 'react-native';
+
+import {Typography} from '../../components/content/Typography';
+import {getRecordName, REFERENCE_FIELDS} from '../../domain/records';
+import {useRecord} from '../../hooks/useRecords';
+import {formatFieldValue} from './fieldText';
+
+interface Props {
+  label: string;
+  /** The field's name in the API. */
+  name: string;
+  value: unknown;
+}
+
+function useValueText(name: string, value: unknown): string {
+  const resource = REFERENCE_FIELDS[name];
+  const referencedId = resource && typeof value === 'string' ? value : null;
+  const record = useRecord(resource ?? 'members', referencedId);
+  if (referencedId === null) {
+    return formatFieldValue(name, value) || 'None';
+  }
+  return record ? getRecordName(record) : 'No longer exists';
+}
+
+/** The text is selectable, so that the user can copy it before giving it up. */
+export function FieldValue({label, name, value}: Props): ReactElement {
+  const text = useValueText(name, value);
+  return (
+    <View>
+      <Typography variant="label" color="onSurfaceVariant">
+        {label}
+      </Typography>
+      <Typography variant="bodyBold" selectable>
+        {text}
+      </Typography>
+    </View>
+  );
+}

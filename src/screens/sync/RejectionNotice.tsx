@@ -1,0 +1,36 @@
+import type {ReactElement} from 'react';
+
+import {Notice} from '../../components/states/Notice';
+import {usePendingChangeActions} from '../../hooks/usePendingChanges';
+import type {EditorStatus} from '../../hooks/useRecordEditor';
+import type {Rejection} from '../../sync/outbox/Mutation';
+import {describeRejection} from './mutationText';
+
+interface Props {
+  editor: EditorStatus;
+  rejection: Rejection;
+}
+
+export function RejectionNotice({editor, rejection}: Props): ReactElement {
+  const {reopenTicket} = usePendingChangeActions();
+  const reopenAction = {
+    label: 'Reopen and save',
+    onPress: () => {
+      reopenTicket(editor.recordId);
+      editor.finishEditing();
+    },
+  };
+  return (
+    <Notice
+      tone="error"
+      icon="alert-circle-outline"
+      title="Not saved yet."
+      message={
+        rejection.fieldErrors || rejection.code === 'inventory_used'
+          ? 'Correct the marked field and save again.'
+          : describeRejection(rejection)
+      }
+      action={rejection.code === 'ticket_closed' ? reopenAction : undefined}
+    />
+  );
+}

@@ -1,0 +1,51 @@
+import type {IconName} from '../../components/content/Icon';
+import {describeFieldErrors} from '../../domain/validation';
+import type {QueueEntry} from '../../sync/outbox/dependencies';
+import type {Mutation, Rejection} from '../../sync/outbox/Mutation';
+import {describeErrorCode} from '../../utils/errorText';
+import {formatCount} from '../../utils/plural';
+import {getFieldLabel, joinWords} from './fieldText';
+
+export const MUTATION_ICONS: Record<Mutation['kind'], IconName> = {
+  create: 'plus',
+  edit: 'pencil-outline',
+  start: 'play',
+  close: 'check',
+  reopen: 'restore',
+  comment: 'comment-text-outline',
+  cost: 'cash-multiple',
+};
+
+export function describeRejection({code, fieldErrors}: Rejection): string {
+  if (code === null) {
+    return 'The server could not process this.';
+  }
+  const [fieldMessage] = Object.entries(describeFieldErrors(fieldErrors ?? {}));
+  return code === 'validation_failed' && fieldMessage
+    ? `Check the ${getFieldLabel(fieldMessage[0])}. ${fieldMessage[1]}`
+    : describeErrorCode(code);
+}
+
+/** `1 edit and 2 uploads`. A count of 0 is left out. */
+export function joinCounts(countsByNoun: Record<string, number>): string {
+  return joinWords(
+    Object.entries(countsByNoun)
+      .filter(([, count]) => count > 0)
+      .map(([noun, count]) => formatCount(count, noun)),
+  );
+}
+
+export function describeWait(
+  {blockingMutations, blockingUploadCount}: QueueEntry,
+  isOnline: boolean,
+): string {
+  const hasOnlyEdits = blockingMutations.every(({kind}) => kind === 'edit');
+  const blockers = joinCounts({
+    [hasOnlyEdits ? 'edit' : 'change']: blockingMutations.length,
+    upload: blockingUploadCount,
+  });
+  if (blockers) {
+    return `Waits for ${blockers}`;
+  }
+  return isOnline ? 'Sending…' : 'Waits for a connection';
+}

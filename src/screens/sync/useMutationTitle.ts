@@ -1,0 +1,46 @@
+import {getRecordName} from '../../domain/records';
+import type {EditableResource, ListedRecord} from '../../domain/records';
+import {useRecord} from '../../hooks/useRecords';
+import type {Mutation} from '../../sync/outbox/Mutation';
+
+const RESOURCE_NOUNS: Record<EditableResource, string> = {
+  tickets: 'ticket',
+  assets: 'asset',
+  sites: 'site',
+  contracts: 'contract',
+  categories: 'category',
+  templates: 'template',
+  queries: 'query',
+};
+
+const TITLE_PREFIXES: Record<Mutation['kind'], string> = {
+  create: 'New',
+  edit: 'Edit to',
+  start: 'Start',
+  close: 'Close',
+  reopen: 'Reopen',
+  comment: 'Comment on',
+  cost: 'Cost for',
+};
+
+function describeRecord(
+  mutation: Mutation,
+  record: ListedRecord | undefined,
+): string {
+  if (record && 'number' in record && record.number !== null) {
+    return `#${record.number}`;
+  }
+  // A deleted record's name survives in the base of its edit.
+  const baseFields = 'base' in mutation ? mutation.base.fields : {};
+  const name = record
+    ? getRecordName(record)
+    : (baseFields.name ?? baseFields.title);
+  const noun = RESOURCE_NOUNS[mutation.resource];
+  return name ? `${noun} “${name}”` : noun;
+}
+
+/** `Edit to #1042` or `New asset “Loan laptop”` */
+export function useMutationTitle(mutation: Mutation): string {
+  const record = useRecord(mutation.resource, mutation.recordId);
+  return `${TITLE_PREFIXES[mutation.kind]} ${describeRecord(mutation, record)}`;
+}
