@@ -1,6 +1,7 @@
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import type {ReactElement} from 'react';
 
+import {PendingChangesScreen} from '../screens/sync/PendingChangesScreen';
 import {HomeTabs} from './HomeTabs';
 import type {WorkspaceStackParams} from './routes';
 import {useStackOptions} from './useStackOptions';
@@ -12,6 +13,7 @@ export function WorkspaceNavigator(): ReactElement {
   return (
     <Stack.Navigator screenOptions={screenOptions}>
       <Stack.Screen name="Home" component={HomeTabs} />
+      <Stack.Screen name="PendingChanges" component={PendingChangesScreen} />
     </Stack.Navigator>
   );
 }
