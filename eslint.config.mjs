@@ -89,7 +89,9 @@ function restrictImports(files, patterns) {
 
 function restrictLayer([layer, forbiddenDirectories]) {
   const layerImports = {
-    regex: `^(\\.\\./)+(${forbiddenDirectories.join('|')})/`,
+    // The lookahead admits the components of screens/sync, whose relative path looks the same.
+    regex: `^(\\.\\./)+(?!sync/[A-Z])(${forbiddenDirectories.join('|')})/`,
+    caseSensitive: true,
     allowTypeImports: true,
     message: `src/${layer} must not import ${forbiddenDirectories.join(', ')}.`,
   };

@@ -27,6 +27,7 @@ export interface UnsentWork {
 export interface WorkspaceRuntime extends Sync, FileRuntime {
   workspaceId: string;
   countUnsentWork: () => UnsentWork;
+  getCacheSizeBytes: () => Promise<number>;
 }
 
 export function createWorkspaceRuntime({
@@ -64,6 +65,11 @@ export function createWorkspaceRuntime({
     await sync.clearCache();
   }
 
+  async function getCacheSizeBytes(): Promise<number> {
+    const downloadBytes = await files.downloads.getSizeBytes();
+    return downloadBytes + options.storage.cacheStore.getSizeBytes();
+  }
+
   function start(): void {
     const subscription = AppState.addEventListener('change', state =>
       sync.setForeground(state !== 'background'),
@@ -90,5 +96,6 @@ export function createWorkspaceRuntime({
     start,
     clearCache,
     countUnsentWork,
+    getCacheSizeBytes,
   };
 }
