@@ -1,6 +1,8 @@
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import type {ReactElement} from 'react';
 
+import {ImageViewerScreen} from '../screens/files/viewer/ImageViewerScreen';
+import {PdfViewerScreen} from '../screens/files/viewer/PdfViewerScreen';
 import {PendingChangesScreen} from '../screens/sync/PendingChangesScreen';
 import {HomeTabs} from './HomeTabs';
 import type {WorkspaceStackParams} from './routes';
@@ -13,6 +15,8 @@ export function WorkspaceNavigator(): ReactElement {
   return (
     <Stack.Navigator screenOptions={screenOptions}>
       <Stack.Screen name="Home" component={HomeTabs} />
+      <Stack.Screen name="ImageViewer" component={ImageViewerScreen} />
+      <Stack.Screen name="PdfViewer" component={PdfViewerScreen} />
       <Stack.Screen name="PendingChanges" component={PendingChangesScreen} />
     </Stack.Navigator>
   );
