@@ -1,6 +1,7 @@
 import {z} from 'zod';
 
 import {TEXT_LIMITS} from '../config/fieldLimits';
+import {calculateAmount} from './costs';
 import {
   createCurrencyField,
   createOptionalReferenceField,
@@ -25,16 +26,27 @@ export const ticketFormSchema = z.object({
 
 export type TicketFormValues = z.input<typeof ticketFormSchema>;
 
-export const commentFormSchema = z.object({
-  body: createTextField(TEXT_LIMITS.CommentBody, 'Write a comment first.'),
-});
+/** Returns the values of a ticket or a template. Fields that `source` lacks are blank. */
+export function getTicketFormValues(
+  source: Partial<TicketFormValues> = {},
+): TicketFormValues {
+  return {
+    title: source.title ?? '',
+    description: source.description ?? '',
+    priority: source.priority ?? 'normal',
+    categoryId: source.categoryId ?? null,
+    siteId: source.siteId ?? null,
+    assetId: source.assetId ?? null,
+    assigneeId: source.assigneeId ?? null,
+  };
+}
 
-export const resolutionFormSchema = z.object({
-  resolution: createTextField(
-    TEXT_LIMITS.Resolution,
-    `Describe the fix in at least ${TEXT_LIMITS.Resolution.min} characters.`,
-  ),
-});
+export const commentField = createTextField(TEXT_LIMITS.CommentBody);
+
+export const resolutionField = createTextField(
+  TEXT_LIMITS.Resolution,
+  `Describe the fix in at least ${TEXT_LIMITS.Resolution.min} characters.`,
+);
 
 const costFormSchema = z.object({
   description: createTextField(
@@ -58,4 +70,12 @@ export function createCostFormSchema(
       `All costs on this ticket must be in ${ticketCurrency}.`,
     ),
   });
+}
+
+/** Returns the amount of a cost form, or null while its quantity or its price is invalid. */
+export function calculateFormAmount(values: CostFormValues): string | null {
+  const {data} = costFormSchema
+    .pick({quantity: true, unitPrice: true})
+    .safeParse(values);
+  return data ? calculateAmount(data) : null;
 }

@@ -6,7 +6,7 @@ import {
   buildTicket,
   buildTicketEvent,
 } from '../../test/factories';
-import {buildTimeline} from './timeline';
+import {buildTimeline, getClosingUserId} from './timeline';
 
 test('orders every kind of entry by time', () => {
   const ticket = buildTicket({
@@ -50,5 +50,32 @@ describe('consecutive images', () => {
     ];
 
     expect(buildTimeline(buildTicket({files}))).toHaveLength(2);
+  });
+});
+
+test('an unsent ticket starts with its creation', () => {
+  expect(buildTimeline({...buildTicket(), number: null})).toMatchObject([
+    {event: {type: 'created'}},
+  ]);
+});
+
+describe('the closing user', () => {
+  const resolution = 'Replaced roller';
+  const closedEvent = buildTicketEvent({
+    type: 'closed',
+    actorId: adminUser.id,
+    newValue: resolution,
+  });
+
+  test('is the actor of the last Close', () => {
+    expect(
+      getClosingUserId(buildTicket({resolution, events: [closedEvent]})),
+    ).toBe(adminUser.id);
+  });
+
+  test('is unknown while the Close after a Reopen is unsent', () => {
+    const events = [closedEvent, buildTicketEvent({type: 'reopened'})];
+
+    expect(getClosingUserId(buildTicket({resolution, events}))).toBeNull();
   });
 });

@@ -1,10 +1,10 @@
 import type {
   CostLine,
   FileRecord,
-  Ticket,
   TicketComment,
   TicketEvent,
 } from '../api/types';
+import type {LocalTicket} from './records';
 
 type TimelineContent =
   | {type: 'event'; event: TicketEvent}
@@ -20,34 +20,51 @@ export type TimelineEntry = TimelineContent & {
   createdAt: string;
 };
 
-type TicketHistory = Pick<Ticket, 'events' | 'comments' | 'costs' | 'files'>;
-
 const IMAGE_GROUP_WINDOW_MS = 10 * 60_000;
 
-function listEntries(history: TicketHistory): TimelineEntry[] {
+/** The server records the events, so a ticket that it has not accepted yet has none. */
+function listEvents(ticket: LocalTicket): TicketEvent[] {
+  if (ticket.number !== null) {
+    return ticket.events;
+  }
   return [
-    ...history.events.map((event): TimelineEntry => ({
+    {
+      id: ticket.id,
+      type: 'created',
+      actorId: ticket.createdBy,
+      field: null,
+      oldValue: null,
+      newValue: null,
+      ticketVersion: 1,
+      createdAt: ticket.createdAt,
+    },
+  ];
+}
+
+function listEntries(ticket: LocalTicket): TimelineEntry[] {
+  return [
+    ...listEvents(ticket).map((event): TimelineEntry => ({
       type: 'event',
       event,
       id: event.id,
       authorId: event.actorId,
       createdAt: event.createdAt,
     })),
-    ...history.comments.map((comment): TimelineEntry => ({
+    ...ticket.comments.map((comment): TimelineEntry => ({
       type: 'comment',
       comment,
       id: comment.id,
       authorId: comment.authorId,
       createdAt: comment.createdAt,
     })),
-    ...history.costs.map((cost): TimelineEntry => ({
+    ...ticket.costs.map((cost): TimelineEntry => ({
       type: 'cost',
       cost,
       id: cost.id,
       authorId: cost.createdBy,
       createdAt: cost.createdAt,
     })),
-    ...history.files.map((file): TimelineEntry => ({
+    ...ticket.files.map((file): TimelineEntry => ({
       ...(file.kind === 'image'
         ? {type: 'images', files: [file]}
         : {type: 'attachment', file}),
@@ -63,9 +80,9 @@ function subtractTimes(left: TimelineEntry, right: TimelineEntry): number {
 }
 
 /** Merges a ticket's child lists, oldest first. Images that one author added in a row share an entry. */
-export function buildTimeline(history: TicketHistory): TimelineEntry[] {
+export function buildTimeline(ticket: LocalTicket): TimelineEntry[] {
   const timeline: TimelineEntry[] = [];
-  for (const entry of listEntries(history).sort(subtractTimes)) {
+  for (const entry of listEntries(ticket).sort(subtractTimes)) {
     const previousEntry = timeline.at(-1);
     if (
       entry.type === 'images' &&
@@ -79,4 +96,17 @@ export function buildTimeline(history: TicketHistory): TimelineEntry[] {
     }
   }
   return timeline;
+}
+
+/** Returns who closed `ticket`, or null while the Close has not reached the server. */
+export function getClosingUserId({
+  events,
+  resolution,
+}: LocalTicket): string | null {
+  const lastEvent = events
+    .filter(({type}) => type === 'closed' || type === 'reopened')
+    .at(-1);
+  return lastEvent?.type === 'closed' && lastEvent.newValue === resolution
+    ? lastEvent.actorId
+    : null;
 }

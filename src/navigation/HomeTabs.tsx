@@ -2,6 +2,7 @@ import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
 import type {ReactElement} from 'react';
 
 import {AssetListScreen} from '../screens/assets/AssetListScreen';
+import {TicketListScreen} from '../screens/tickets/list/TicketListScreen';
 import type {HomeTabParams} from './routes';
 import {useTabOptions} from './useTabOptions';
 
@@ -11,6 +12,7 @@ export function HomeTabs(): ReactElement {
   const getTabOptions = useTabOptions();
   return (
     <Tab.Navigator screenOptions={getTabOptions}>
+      <Tab.Screen name="Tickets" component={TicketListScreen} />
       <Tab.Screen name="Assets" component={AssetListScreen} />
     </Tab.Navigator>
   );

@@ -4,6 +4,8 @@ import type {ReactElement} from 'react';
 import {ImageViewerScreen} from '../screens/files/viewer/ImageViewerScreen';
 import {PdfViewerScreen} from '../screens/files/viewer/PdfViewerScreen';
 import {PendingChangesScreen} from '../screens/sync/PendingChangesScreen';
+import {TicketDetailScreen} from '../screens/tickets/detail/TicketDetailScreen';
+import {TicketEditorScreen} from '../screens/tickets/editor/TicketEditorScreen';
 import {HomeTabs} from './HomeTabs';
 import type {WorkspaceStackParams} from './routes';
 import {useStackOptions} from './useStackOptions';
@@ -15,6 +17,8 @@ export function WorkspaceNavigator(): ReactElement {
   return (
     <Stack.Navigator screenOptions={screenOptions}>
       <Stack.Screen name="Home" component={HomeTabs} />
+      <Stack.Screen name="TicketDetail" component={TicketDetailScreen} />
+      <Stack.Screen name="TicketEditor" component={TicketEditorScreen} />
       <Stack.Screen name="ImageViewer" component={ImageViewerScreen} />
       <Stack.Screen name="PdfViewer" component={PdfViewerScreen} />
       <Stack.Screen name="PendingChanges" component={PendingChangesScreen} />

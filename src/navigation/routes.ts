@@ -14,7 +14,8 @@ type FileParams = Pick<FileRecord, 'parentType' | 'parentId'> & {
 type QueryParams = {queryId?: string; filter?: TicketFilter};
 
 export type HomeTabParams = {
-  Tickets: undefined;
+  /** `ticketId` selects the ticket of the detail pane. */
+  Tickets: {ticketId?: string} | undefined;
   Queries: undefined;
   Assets: {siteId?: string; contractId?: string} | undefined;
   More: undefined;

@@ -1,0 +1,18 @@
+import {useEffect, useState} from 'react';
+
+const UPDATE_INTERVAL_MS = 30_000;
+
+/** Milliseconds since the epoch, updated often enough for a text such as "4 min ago". */
+export function useCurrentTime(): number {
+  const [currentTime, setCurrentTime] = useState(Date.now);
+
+  useEffect(() => {
+    const timer = setInterval(
+      () => setCurrentTime(Date.now()),
+      UPDATE_INTERVAL_MS,
+    );
+    return () => clearInterval(timer);
+  }, []);
+
+  return currentTime;
+}

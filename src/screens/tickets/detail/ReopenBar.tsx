@@ -1,0 +1,34 @@
+import type {ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+
+import {Icon} from '../../../components/content/Icon';
+import {Typography} from '../../../components/content/Typography';
+import {ActionButton} from '../../../components/controls/ActionButton';
+import {spacing} from '../../../config/metrics';
+import {useTicketCommands} from './useTicketCommands';
+
+export function ReopenBar({ticketId}: {ticketId: string}): ReactElement {
+  const {reopenTicket} = useTicketCommands(ticketId);
+  return (
+    <View style={styles.bar}>
+      <Icon name="lock-outline" size={18} />
+      <Typography
+        variant="secondary"
+        color="onSurfaceVariant"
+        style={styles.text}>
+        Closed tickets are read-only.
+      </Typography>
+      <ActionButton
+        variant="tonal"
+        icon="restore"
+        label="Reopen"
+        onPress={reopenTicket}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {flexDirection: 'row', alignItems: 'center', gap: spacing.small},
+  text: {flex: 1},
+});

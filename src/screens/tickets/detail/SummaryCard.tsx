@@ -1,0 +1,55 @@
+import type {ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+
+import {Card} from '../../../components/content/Card';
+import {Typography} from '../../../components/content/Typography';
+import {spacing} from '../../../config/metrics';
+import type {LocalTicket} from '../../../domain/records';
+import {useCurrentTime} from '../../../hooks/useCurrentTime';
+import {formatRelativeTime} from '../../../utils/dates';
+import {ExpandableText} from '../ExpandableText';
+import {PriorityMark} from '../PriorityMark';
+import {SyncMark} from '../SyncMark';
+import {TicketStatusPill} from '../TicketStatusPill';
+import {ReferenceFields} from './ReferenceFields';
+import {ResolutionNote} from './ResolutionNote';
+
+export function SummaryCard({ticket}: {ticket: LocalTicket}): ReactElement {
+  const currentTime = useCurrentTime();
+  return (
+    <Card>
+      <View style={styles.marks}>
+        <TicketStatusPill status={ticket.status} />
+        <PriorityMark priority={ticket.priority} />
+        <View style={styles.updateState}>
+          <SyncMark recordId={ticket.id}>
+            <Typography variant="secondary" color="onSurfaceVariant">
+              {`Updated ${formatRelativeTime(ticket.updatedAt, currentTime)}`}
+            </Typography>
+          </SyncMark>
+        </View>
+      </View>
+      <View style={styles.text}>
+        <Typography role="heading" variant="title" selectable>
+          {ticket.title}
+        </Typography>
+        {ticket.description !== '' && (
+          <ExpandableText text={ticket.description} color="onSurfaceVariant" />
+        )}
+      </View>
+      <ResolutionNote ticket={ticket} />
+      <ReferenceFields ticket={ticket} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  marks: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: spacing.small,
+  },
+  updateState: {marginStart: 'auto'},
+  text: {gap: 4},
+});

@@ -1,0 +1,15 @@
+import type {ReactElement} from 'react';
+
+import type {WorkspaceScreenProps} from '../../../navigation/routes';
+import {TicketLoader} from '../TicketLoader';
+import {TicketDetail} from './TicketDetail';
+
+export function TicketDetailScreen({
+  route,
+}: WorkspaceScreenProps<'TicketDetail'>): ReactElement {
+  return (
+    <TicketLoader ticketId={route.params.ticketId}>
+      {ticket => <TicketDetail key={ticket.id} ticket={ticket} />}
+    </TicketLoader>
+  );
+}

@@ -1,0 +1,97 @@
+import {useDeferredValue} from 'react';
+import type {ReactElement} from 'react';
+
+import {CardList} from '../../../components/layout/CardList';
+import {ScreenScaffold} from '../../../components/layout/ScreenScaffold';
+import {EMPTY_TICKET_FILTER, isFilterEmpty} from '../../../domain/ticketFilter';
+import {useRefresh, useSyncStatus} from '../../../hooks/useSyncStatus';
+import {useTicketList} from '../../../hooks/useTicketList';
+import {useTicketListView} from '../../../hooks/useTicketListView';
+import {useWorkspaceNavigation} from '../../../navigation/useWorkspaceNavigation';
+import {SyncBanner} from '../../sync/SyncBanner';
+import {OlderTicketsFooter} from '../OlderTicketsFooter';
+import {TicketRow} from '../TicketRow';
+import {QuickFilters} from './QuickFilters';
+import {StatusFilter} from './StatusFilter';
+import {TicketListHeader} from './TicketListHeader';
+import {TicketListPlaceholder} from './TicketListPlaceholder';
+
+interface Props {
+  selectedTicketId: string | undefined;
+  onOpen: (ticketId: string) => void;
+}
+
+export function TicketListPane({
+  selectedTicketId,
+  onOpen,
+}: Props): ReactElement {
+  const navigation = useWorkspaceNavigation();
+  const refresh = useRefresh();
+  const {hasLoaded} = useSyncStatus();
+  const {view, updateView} = useTicketListView();
+  // The search field shows a keystroke before the rows render.
+  const listedView = useDeferredValue(view);
+  const {tickets, statusCounts, paging} = useTicketList(
+    listedView,
+    listedView.sortOrder,
+  );
+  const isWorkspaceEmpty =
+    hasLoaded && tickets.length === 0 && isFilterEmpty(listedView);
+  const createTicket = (): void => navigation.navigate('TicketEditor');
+
+  const filterControls = (
+    <>
+      <StatusFilter
+        view={view}
+        updateView={updateView}
+        counts={hasLoaded ? statusCounts : undefined}
+      />
+      <QuickFilters view={view} updateView={updateView} />
+    </>
+  );
+
+  return (
+    <ScreenScaffold
+      layout="fill"
+      header={
+        <TicketListHeader
+          view={view}
+          updateView={updateView}
+          isSearchable={!isWorkspaceEmpty}
+        />
+      }
+      banner={<SyncBanner />}
+      fab={
+        isWorkspaceEmpty
+          ? undefined
+          : {label: 'New ticket', onPress: createTicket}
+      }>
+      <CardList
+        data={tickets}
+        keyExtractor={ticket => ticket.id}
+        renderItem={({item}) => (
+          <TicketRow
+            ticket={item}
+            isSelected={item.id === selectedTicketId}
+            onOpen={onOpen}
+          />
+        )}
+        refresh={refresh}
+        scrollResetKey={listedView}
+        onEndReached={paging.status === 'partial' ? paging.loadMore : undefined}
+        ListHeaderComponent={isWorkspaceEmpty ? null : filterControls}
+        ListEmptyComponent={
+          <TicketListPlaceholder
+            isWorkspaceEmpty={isWorkspaceEmpty}
+            isSearchingServer={paging.status === 'loading'}
+            onCreate={createTicket}
+            onClearFilters={() => updateView(EMPTY_TICKET_FILTER)}
+          />
+        }
+        ListFooterComponent={
+          hasLoaded ? <OlderTicketsFooter {...paging} /> : null
+        }
+      />
+    </ScreenScaffold>
+  );
+}

@@ -1,0 +1,102 @@
+import {MultiChoiceList} from '../../../components/controls/MultiChoiceList';
+import {createOptions} from '../../../components/controls/Option';
+import {SingleChoiceList} from '../../../components/controls/SingleChoiceList';
+import type {FilterSection} from '../../../components/sheets/ListFilterSheet';
+import {PRIORITY_LABELS} from '../../../domain/ticketPriority';
+import {TICKET_SORT_LABELS} from '../../../domain/ticketSort';
+import {DEFAULT_TICKET_LIST_VIEW} from '../../../hooks/useTicketListView';
+import type {TicketListView} from '../../../hooks/useTicketListView';
+import {
+  useCategoryOptions,
+  useMemberOptions,
+  useSiteOptions,
+} from '../../pickers/recordOptions';
+import type {RecordOption} from '../../pickers/recordOptions';
+import {CreatedPane} from './CreatedPane';
+
+export type TicketFilterSection = FilterSection<TicketListView>;
+
+const UNASSIGNED_VALUE = 'unassigned';
+
+const prioritySection: TicketFilterSection = {
+  title: 'Priority',
+  isActive: view => view.priorities.length > 0,
+  renderPane: (view, updateView) => (
+    <MultiChoiceList
+      options={createOptions(PRIORITY_LABELS).reverse()}
+      values={view.priorities}
+      onChange={priorities => updateView({priorities})}
+    />
+  ),
+};
+
+const createdSection: TicketFilterSection = {
+  title: 'Created',
+  isActive: view => view.from !== null || view.to !== null,
+  renderPane: (view, updateView) => (
+    <CreatedPane view={view} updateView={updateView} />
+  ),
+};
+
+const sortSection: TicketFilterSection = {
+  title: 'Sort by',
+  isActive: view => view.sortOrder !== DEFAULT_TICKET_LIST_VIEW.sortOrder,
+  renderPane: (view, updateView) => (
+    <SingleChoiceList
+      options={createOptions(TICKET_SORT_LABELS)}
+      value={view.sortOrder}
+      onChange={sortOrder => sortOrder && updateView({sortOrder})}
+    />
+  ),
+};
+
+function createAssigneeSection(options: RecordOption[]): TicketFilterSection {
+  return {
+    title: 'Assignee',
+    isActive: view => view.assigneeId !== null || view.unassigned,
+    renderPane: (view, updateView) => (
+      <SingleChoiceList
+        emptyLabel="Anyone"
+        options={[{value: UNASSIGNED_VALUE, label: 'Unassigned'}, ...options]}
+        value={view.unassigned ? UNASSIGNED_VALUE : view.assigneeId}
+        onChange={value => {
+          const unassigned = value === UNASSIGNED_VALUE;
+          updateView({unassigned, assigneeId: unassigned ? null : value});
+        }}
+      />
+    ),
+  };
+}
+
+function createReferenceSection(
+  title: string,
+  field: 'siteId' | 'categoryId',
+  options: RecordOption[],
+): TicketFilterSection {
+  return {
+    title,
+    isActive: view => view[field] !== null,
+    renderPane: (view, updateView) => (
+      <SingleChoiceList
+        emptyLabel={`Any ${title.toLowerCase()}`}
+        options={options.map(({value, label}) => ({value, label}))}
+        value={view[field]}
+        onChange={recordId => updateView({[field]: recordId})}
+      />
+    ),
+  };
+}
+
+export function useFilterSections(): TicketFilterSection[] {
+  const memberOptions = useMemberOptions();
+  const siteOptions = useSiteOptions();
+  const categoryOptions = useCategoryOptions('ticket');
+  return [
+    prioritySection,
+    createAssigneeSection(memberOptions),
+    createReferenceSection('Site', 'siteId', siteOptions),
+    createReferenceSection('Category', 'categoryId', categoryOptions),
+    createdSection,
+    sortSection,
+  ];
+}
