@@ -7,14 +7,18 @@ import {rnw} from 'vite-plugin-rnw';
 const SERVER_PATHS =
   '^/(w|me|workspaces|invitations|oauth|\\.well-known|healthz|readyz)(/|\\?|$)';
 
-/** Babel is the slowest build step, so it runs only on files that can define a worklet. */
+const ANIMATION_PACKAGES = /react-native-(reanimated|worklets|gesture-handler)/;
+
+/**
+ * Babel is the slowest build step. In a browser, only code that calls the animation
+ * packages needs it, to list the shared values that each worklet depends on.
+ */
 function selectBabelPlugins(moduleId: string): string[] {
-  const mayDefineWorklet =
+  const callsAnimationPackage =
     !moduleId.startsWith('\0') &&
-    /['"]worklet['"]|react-native-(reanimated|gesture-handler)['"]/.test(
-      readFileSync(moduleId.replace(/\?.*/, ''), 'utf8'),
-    );
-  return mayDefineWorklet ? ['react-native-worklets/plugin'] : [];
+    !ANIMATION_PACKAGES.test(moduleId) &&
+    ANIMATION_PACKAGES.test(readFileSync(moduleId.replace(/\?.*/, ''), 'utf8'));
+  return callsAnimationPackage ? ['react-native-worklets/plugin'] : [];
 }
 
 /** A browser WebSocket cannot send headers, so the stand-in sends its token in the query. */
