@@ -1,12 +1,18 @@
 import {z} from 'zod';
 
-import type {Role} from '../api/types';
+import type {Member, Role, Schemas} from '../api/types';
 import {TEXT_LIMITS} from '../config/fieldLimits';
 import {createCurrencyField, createTextField} from './fields';
+import {foldText} from './text';
 
 export const ROLE_LABELS: Record<Role, string> = {
   admin: 'Administrator',
   owner: 'Owner',
+};
+
+export const ROLE_DESCRIPTIONS: Record<Role, string> = {
+  admin: 'Works on tickets, assets and master data',
+  owner: 'Also manages members and the workspace',
 };
 
 export const newWorkspaceSchema = z.object({
@@ -17,12 +23,24 @@ export const workspaceSettingsSchema = newWorkspaceSchema.extend({
   currency: createCurrencyField(),
 });
 
-export const invitationSchema = z.object({
-  email: createTextField(TEXT_LIMITS.EmailAddress).pipe(
-    z.email({
-      pattern: z.regexes.unicodeEmail,
-      error: 'Enter an address such as name@example.com.',
-    }),
-  ),
-  role: z.enum(['admin', 'owner']),
-});
+type InvitationValues = Schemas['InvitationCreate'];
+
+export function createInvitationSchema(
+  members: Member[],
+): z.ZodType<InvitationValues, InvitationValues> {
+  const memberEmails = members.map(({email}) => foldText(email));
+  return z.object({
+    email: createTextField(TEXT_LIMITS.EmailAddress)
+      .pipe(
+        z.email({
+          pattern: z.regexes.unicodeEmail,
+          error: 'Enter an address such as name@example.com.',
+        }),
+      )
+      .refine(
+        email => !memberEmails.includes(foldText(email)),
+        'This person is already a member.',
+      ),
+    role: z.enum(['admin', 'owner']),
+  });
+}

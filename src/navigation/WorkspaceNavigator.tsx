@@ -3,6 +3,8 @@ import type {ReactElement} from 'react';
 
 import {ImageViewerScreen} from '../screens/files/viewer/ImageViewerScreen';
 import {PdfViewerScreen} from '../screens/files/viewer/PdfViewerScreen';
+import {MembersScreen} from '../screens/members/MembersScreen';
+import {SettingsScreen} from '../screens/settings/SettingsScreen';
 import {PendingChangesScreen} from '../screens/sync/PendingChangesScreen';
 import {TicketDetailScreen} from '../screens/tickets/detail/TicketDetailScreen';
 import {TicketEditorScreen} from '../screens/tickets/editor/TicketEditorScreen';
@@ -22,6 +24,8 @@ export function WorkspaceNavigator(): ReactElement {
       <Stack.Screen name="ImageViewer" component={ImageViewerScreen} />
       <Stack.Screen name="PdfViewer" component={PdfViewerScreen} />
       <Stack.Screen name="PendingChanges" component={PendingChangesScreen} />
+      <Stack.Screen name="Members" component={MembersScreen} />
+      <Stack.Screen name="Settings" component={SettingsScreen} />
     </Stack.Navigator>
   );
 }

@@ -27,7 +27,7 @@ export interface UnsentWork {
 export interface WorkspaceRuntime extends Sync, FileRuntime {
   workspaceId: string;
   countUnsentWork: () => UnsentWork;
-  getCacheSizeBytes: () => Promise<number>;
+  getCacheSizeBytes: () => number;
 }
 
 export function createWorkspaceRuntime({
@@ -65,8 +65,8 @@ export function createWorkspaceRuntime({
     await sync.clearCache();
   }
 
-  async function getCacheSizeBytes(): Promise<number> {
-    const downloadBytes = await files.downloads.getSizeBytes();
+  function getCacheSizeBytes(): number {
+    const downloadBytes = files.downloads.getSizeBytes();
     return downloadBytes + options.storage.cacheStore.getSizeBytes();
   }
 

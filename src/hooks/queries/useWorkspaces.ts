@@ -3,6 +3,7 @@ import type {UseQueryResult} from '@tanstack/react-query';
 import {useState} from 'react';
 import {v4 as generateUuid} from 'uuid';
 
+import {deleteMember} from '../../api/members';
 import type {Schemas, Workspace} from '../../api/types';
 import {
   createWorkspace,
@@ -25,6 +26,19 @@ export function useWorkspacesReload(): () => void {
   const {queryClient} = useAccountRuntime();
   return () =>
     void queryClient.invalidateQueries({queryKey: WORKSPACES_QUERY_KEY});
+}
+
+/** Returns the function that ends the user's membership and deletes the workspace's local data. */
+export function useWorkspaceExit(): () => Promise<void> {
+  const {queryClient, workspaces} = useAccountRuntime();
+  const {client, userId, workspaceId} = useWorkspaceRuntime();
+  return async () => {
+    await deleteMember(client, userId);
+    queryClient.setQueryData<Workspace[]>(WORKSPACES_QUERY_KEY, data =>
+      data?.filter(({id}) => id !== workspaceId),
+    );
+    await workspaces.discardWorkspace(workspaceId);
+  };
 }
 
 export function useWorkspaceCreation(): (name: string) => Promise<Workspace> {
