@@ -2,6 +2,7 @@ import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 
 import {spacing} from '../../config/metrics';
+import type {TextVariant} from '../../config/typography';
 import {Icon} from './Icon';
 import {Typography} from './Typography';
 
@@ -9,6 +10,7 @@ const MIN_TEXT_WIDTH = 110;
 
 export interface RowContentProps {
   title: string;
+  titleVariant?: TextVariant;
   subtitle?: string;
   leading?: ReactNode;
   /** Shown directly after the title. */
@@ -22,6 +24,7 @@ export interface RowContentProps {
 
 export function RowContent({
   title,
+  titleVariant = 'bodyBold',
   subtitle,
   leading,
   badge,
@@ -36,7 +39,7 @@ export function RowContent({
       <View style={[styles.wrappingRow, styles.body]}>
         <View style={[styles.text, {flexBasis: MIN_TEXT_WIDTH * fontScale}]}>
           <View style={styles.wrappingRow}>
-            <Typography variant="bodyBold" style={styles.title}>
+            <Typography variant={titleVariant} style={styles.title}>
               {title}
             </Typography>
             {badge}

@@ -3,6 +3,7 @@ import {StyleSheet, View} from 'react-native';
 
 import {Icon} from '../content/Icon';
 import {Typography} from '../content/Typography';
+import {useErrorReveal} from './useErrorReveal';
 
 export interface FieldProps {
   label: string;
@@ -17,8 +18,9 @@ export function FieldFrame({
   hint,
   children,
 }: FieldProps & {children: ReactNode}): ReactElement {
+  const fieldRef = useErrorReveal(Boolean(error));
   return (
-    <View style={styles.field}>
+    <View ref={fieldRef} collapsable={false} style={styles.field}>
       <Typography variant="secondaryBold">{label}</Typography>
       {children}
       {error ? (

@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {type ReactElement, useContext} from 'react';
+import {type ReactElement, type ReactNode, useContext} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {spacing, TOUCH_TARGET_SIZE} from '../../config/metrics';
@@ -20,6 +20,8 @@ export interface ScreenHeaderProps {
   /** The default returns to the previous screen. */
   onLeadingPress?: () => void;
   actions?: readonly IconActionProps[];
+  /** Shown below the title, inside the blue area. */
+  headerContent?: ReactNode;
 }
 
 export function ScreenHeader({
@@ -27,6 +29,7 @@ export function ScreenHeader({
   leading = 'back',
   onLeadingPress,
   actions,
+  headerContent,
 }: ScreenHeaderProps): ReactElement {
   const navigation = useNavigation();
   const leadingButton =
@@ -56,6 +59,9 @@ export function ScreenHeader({
           <IconAction key={action.label} {...action} color="onHeader" />
         ))}
       </View>
+      {headerContent ? (
+        <View style={styles.content}>{headerContent}</View>
+      ) : null}
     </HeaderSurface>
   );
 }
@@ -70,4 +76,5 @@ const styles = StyleSheet.create({
   },
   title: {flex: 1, marginHorizontal: 4},
   indentedTitle: {marginStart: spacing.row},
+  content: {paddingHorizontal: spacing.gutter, paddingBottom: spacing.card},
 });

@@ -1,4 +1,4 @@
-import type {ReactElement, ReactNode, Ref} from 'react';
+import {type ReactElement, type ReactNode, type RefObject, useRef} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {
   KeyboardAwareScrollView,
@@ -7,6 +7,7 @@ import {
 
 import {MAX_CONTENT_WIDTH, spacing} from '../../config/metrics';
 import {type RefreshState, useRefreshControl} from './useRefreshControl';
+import {RevealViewContext, useScrollReveal} from './useScrollReveal';
 
 /** Leaves room for the error line below the focused field. */
 const FOCUSED_FIELD_MARGIN = 48;
@@ -16,7 +17,7 @@ export type ScrollLayout = keyof typeof layoutStyles;
 export interface ScrollBodyProps {
   layout: ScrollLayout;
   refresh?: RefreshState;
-  scrollRef?: Ref<KeyboardAwareScrollViewRef>;
+  scrollRef?: RefObject<KeyboardAwareScrollViewRef | null>;
   footerHeight: number;
   paddingBottom: number;
   children?: ReactNode;
@@ -31,15 +32,22 @@ export function ScrollBody({
   children,
 }: ScrollBodyProps): ReactElement {
   const refreshControl = useRefreshControl(refresh);
+  const ownScrollRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const ref = scrollRef ?? ownScrollRef;
+  const {contentRef, scrollProps, revealView} = useScrollReveal(ref);
   return (
     <KeyboardAwareScrollView
-      ref={scrollRef}
+      {...scrollProps}
+      ref={ref}
       bottomOffset={footerHeight + FOCUSED_FIELD_MARGIN}
       keyboardShouldPersistTaps="handled"
       refreshControl={refreshControl}
       contentContainerStyle={styles.container}>
-      <View style={[styles.content, layoutStyles[layout], {paddingBottom}]}>
-        {children}
+      <View
+        ref={contentRef}
+        collapsable={false}
+        style={[styles.content, layoutStyles[layout], {paddingBottom}]}>
+        <RevealViewContext value={revealView}>{children}</RevealViewContext>
       </View>
     </KeyboardAwareScrollView>
   );

@@ -7,6 +7,7 @@ import {useThemeColors} from '../../config/theme';
 import {HeadingRow} from '../content/HeadingRow';
 import {Typography} from '../content/Typography';
 import type {Action} from '../controls/Action';
+import {RevealViewContext} from '../layout/useScrollReveal';
 import {type SheetProps, useSheetPresence} from './useSheetPresence';
 
 export type {SheetProps};
@@ -35,6 +36,10 @@ export function BottomSheet({
 }: Props): ReactElement {
   const colors = useThemeColors();
   const bindings = useSheetPresence(sheetProps);
+  // A field in the sheet must not scroll the screen behind it.
+  const content = (
+    <RevealViewContext value={null}>{children}</RevealViewContext>
+  );
   return (
     <ActionSheet
       {...bindings}
@@ -58,11 +63,11 @@ export function BottomSheet({
           <ScrollView
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[styles.gutter, styles.stack]}>
-            {children}
+            {content}
           </ScrollView>
         ) : (
           <View style={[styles.gutter, styles.stack, styles.shrinkable]}>
-            {children}
+            {content}
           </View>
         )}
         {footer ? <View style={styles.gutter}>{footer}</View> : null}

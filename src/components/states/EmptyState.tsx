@@ -9,6 +9,7 @@ import type {IconName} from '../content/Icon';
 import {IconCircle} from '../content/IconCircle';
 import type {Action} from '../controls/Action';
 import {ActionButton} from '../controls/ActionButton';
+import {TextLink} from '../controls/TextLink';
 
 export interface EmptyStateProps {
   icon: IconName;
@@ -16,6 +17,8 @@ export interface EmptyStateProps {
   title: string;
   message: string;
   action?: Action;
+  /** A second, less prominent action. */
+  link?: Action;
 }
 
 export function EmptyState({
@@ -24,6 +27,7 @@ export function EmptyState({
   title,
   message,
   action,
+  link,
 }: EmptyStateProps): ReactElement {
   const colors = useThemeColors();
   return (
@@ -33,6 +37,7 @@ export function EmptyState({
       </View>
       <CenteredMessage title={title} message={message} />
       {action && <ActionButton {...action} />}
+      {link && <TextLink {...link} />}
     </View>
   );
 }
