@@ -1,8 +1,18 @@
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import type {ReactElement} from 'react';
 
+import {AssetDetailScreen} from '../screens/assets/AssetDetailScreen';
+import {AssetEditorScreen} from '../screens/assets/AssetEditorScreen';
 import {ImageViewerScreen} from '../screens/files/viewer/ImageViewerScreen';
 import {PdfViewerScreen} from '../screens/files/viewer/PdfViewerScreen';
+import {CategoryEditorScreen} from '../screens/masterData/categories/CategoryEditorScreen';
+import {CategoryListScreen} from '../screens/masterData/categories/CategoryListScreen';
+import {ContractEditorScreen} from '../screens/masterData/contracts/ContractEditorScreen';
+import {ContractListScreen} from '../screens/masterData/contracts/ContractListScreen';
+import {SiteEditorScreen} from '../screens/masterData/sites/SiteEditorScreen';
+import {SiteListScreen} from '../screens/masterData/sites/SiteListScreen';
+import {TemplateEditorScreen} from '../screens/masterData/templates/TemplateEditorScreen';
+import {TemplateListScreen} from '../screens/masterData/templates/TemplateListScreen';
 import {MembersScreen} from '../screens/members/MembersScreen';
 import {SettingsScreen} from '../screens/settings/SettingsScreen';
 import {PendingChangesScreen} from '../screens/sync/PendingChangesScreen';
@@ -26,6 +36,16 @@ export function WorkspaceNavigator(): ReactElement {
       <Stack.Screen name="PendingChanges" component={PendingChangesScreen} />
       <Stack.Screen name="Members" component={MembersScreen} />
       <Stack.Screen name="Settings" component={SettingsScreen} />
+      <Stack.Screen name="AssetDetail" component={AssetDetailScreen} />
+      <Stack.Screen name="AssetEditor" component={AssetEditorScreen} />
+      <Stack.Screen name="SiteList" component={SiteListScreen} />
+      <Stack.Screen name="SiteEditor" component={SiteEditorScreen} />
+      <Stack.Screen name="ContractList" component={ContractListScreen} />
+      <Stack.Screen name="ContractEditor" component={ContractEditorScreen} />
+      <Stack.Screen name="CategoryList" component={CategoryListScreen} />
+      <Stack.Screen name="CategoryEditor" component={CategoryEditorScreen} />
+      <Stack.Screen name="TemplateList" component={TemplateListScreen} />
+      <Stack.Screen name="TemplateEditor" component={TemplateEditorScreen} />
     </Stack.Navigator>
   );
 }

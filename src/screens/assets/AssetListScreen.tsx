@@ -1,7 +1,61 @@
-import type {ReactElement} from 'react';
+import {type ReactElement, useCallback, useState} from 'react';
 
-import {ScreenScaffold} from '../../components/layout/ScreenScaffold';
+import {useIsTwoPane} from '../../components/layout/panes';
+import {TwoPaneLayout} from '../../components/layout/TwoPaneLayout';
+import {EmptyState} from '../../components/states/EmptyState';
+import {type AssetFilter, EMPTY_ASSET_FILTER} from '../../domain/assetFilter';
+import type {HomeTabProps} from '../../navigation/routes';
+import {AssetDetail} from './detail/AssetDetail';
+import {AssetList} from './list/AssetList';
 
-export function AssetListScreen(): ReactElement {
-  return <ScreenScaffold title="Assets" leading="none" />;
+export function AssetListScreen({
+  navigation,
+  route: {params},
+}: HomeTabProps<'Assets'>): ReactElement {
+  const isTwoPane = useIsTwoPane();
+  const [selectedId, setSelectedId] = useState<string>();
+  const [filter, setFilter] = useState<AssetFilter>(EMPTY_ASSET_FILTER);
+  const [appliedParams, setAppliedParams] = useState<typeof params>();
+
+  // A site or a contract opens this mounted tab with new params, which replace the filter.
+  if (params && params !== appliedParams) {
+    setAppliedParams(params);
+    setFilter({...EMPTY_ASSET_FILTER, ...params});
+    setSelectedId(undefined);
+  }
+
+  const pushDetail = useCallback(
+    (assetId: string) => navigation.navigate('AssetDetail', {assetId}),
+    [navigation],
+  );
+
+  return (
+    <TwoPaneLayout
+      list={
+        <AssetList
+          filter={filter}
+          onFilterChange={setFilter}
+          selectedId={isTwoPane ? selectedId : undefined}
+          onOpen={isTwoPane ? setSelectedId : pushDetail}
+        />
+      }
+      detail={
+        selectedId && (
+          <AssetDetail
+            key={selectedId}
+            assetId={selectedId}
+            onClose={() => setSelectedId(undefined)}
+          />
+        )
+      }
+      placeholder={
+        <EmptyState
+          icon="laptop"
+          tone="neutral"
+          title="No asset selected"
+          message="Choose an asset to see its details and documents."
+        />
+      }
+    />
+  );
 }

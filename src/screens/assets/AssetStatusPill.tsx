@@ -1,0 +1,19 @@
+import type {ReactElement} from 'react';
+
+import type {AssetStatus} from '../../api/types';
+import {Pill} from '../../components/content/Pill';
+import type {Tone} from '../../config/colors';
+import {ASSET_STATUS_LABELS} from '../../domain/assetStatus';
+
+const tonesByStatus: Record<AssetStatus, Tone> = {
+  in_stock: 'primary',
+  in_use: 'success',
+  repair: 'warning',
+  retired: 'neutral',
+};
+
+export function AssetStatusPill({status}: {status: AssetStatus}): ReactElement {
+  return (
+    <Pill label={ASSET_STATUS_LABELS[status]} tone={tonesByStatus[status]} />
+  );
+}

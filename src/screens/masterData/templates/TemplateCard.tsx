@@ -1,0 +1,36 @@
+import type {ReactElement, ReactNode} from 'react';
+
+import type {Template} from '../../../api/types';
+import {IconCircle} from '../../../components/content/IconCircle';
+import {ListRow} from '../../../components/content/ListRow';
+import {RowGroup} from '../../../components/content/RowGroup';
+import {useRecord} from '../../../hooks/useRecords';
+import {useWorkspaceNavigation} from '../../../navigation/useWorkspaceNavigation';
+import {joinDetails} from '../../../utils/joinDetails';
+import {SyncStatePill} from '../../sync/SyncStatePill';
+import {PriorityMark} from '../../tickets/PriorityMark';
+
+interface Props {
+  template: Template;
+  action: ReactNode;
+}
+
+export function TemplateCard({template, action}: Props): ReactElement {
+  const navigation = useWorkspaceNavigation();
+  const category = useRecord('categories', template.categoryId);
+  return (
+    <RowGroup>
+      <ListRow
+        leading={<IconCircle icon="file-document-multiple-outline" />}
+        title={template.name}
+        badge={<SyncStatePill recordId={template.id} />}
+        subtitle={joinDetails([template.title, category?.name])}
+        trailing={<PriorityMark priority={template.priority} />}
+        action={action}
+        onPress={() =>
+          navigation.navigate('TemplateEditor', {templateId: template.id})
+        }
+      />
+    </RowGroup>
+  );
+}

@@ -1,0 +1,56 @@
+import {FormikProvider} from 'formik';
+import type {ReactElement, ReactNode} from 'react';
+
+import type {Action} from '../../components/controls/Action';
+import {ActionButton} from '../../components/controls/ActionButton';
+import {ButtonRow} from '../../components/controls/ButtonRow';
+import {ScreenScaffold} from '../../components/layout/ScreenScaffold';
+import type {ScrollLayout} from '../../components/layout/ScrollBody';
+import type {RecordEditor} from '../../hooks/useRecordEditor';
+import {EditorNotices} from '../sync/EditorNotices';
+
+interface Props<Values> {
+  editor: RecordEditor<Values>;
+  /** The lower-case name of the record type, such as "asset". */
+  noun: string;
+  layout?: ScrollLayout;
+  /** A button beside Save. */
+  secondaryAction?: Action;
+  children: ReactNode;
+}
+
+export function EditorScaffold<Values>({
+  editor,
+  noun,
+  layout = 'form',
+  secondaryAction,
+  children,
+}: Props<Values>): ReactElement {
+  return (
+    <FormikProvider value={editor.formik}>
+      <ScreenScaffold
+        title={`${editor.isNew ? 'New' : 'Edit'} ${noun}`}
+        leading="close"
+        layout={layout}
+        footer={
+          <ButtonRow sizing="content">
+            {secondaryAction && (
+              <ActionButton
+                {...secondaryAction}
+                variant="tonal"
+                disabled={editor.isSaving}
+              />
+            )}
+            <ActionButton
+              label="Save"
+              isLoading={editor.isSaving}
+              onPress={editor.save}
+            />
+          </ButtonRow>
+        }>
+        <EditorNotices editor={editor} />
+        {children}
+      </ScreenScaffold>
+    </FormikProvider>
+  );
+}

@@ -1,0 +1,33 @@
+import {useSnackbar} from '../../components/states/useSnackbar';
+import {
+  type EditableResource,
+  filterFields,
+  type ListedRecord,
+  type RecordFields,
+} from '../../domain/records';
+import {useRecordWrites} from '../../hooks/useRecordWrites';
+
+type QuickEdit<R extends EditableResource> = (
+  fields: Partial<RecordFields<R>>,
+  message: string,
+) => void;
+
+/** Returns a function that queues an edit of `record` and confirms it in a snackbar with Undo. */
+export function useQuickEdit<R extends EditableResource>(
+  resource: R,
+  record: ListedRecord<R>,
+): QuickEdit<R> {
+  const {editRecord} = useRecordWrites();
+  const showSnackbar = useSnackbar();
+  return (fields, message) => {
+    const previousFields = filterFields(
+      record,
+      name => name in fields,
+    ) as typeof fields;
+    editRecord(resource, record.id, fields);
+    showSnackbar(message, {
+      label: 'Undo',
+      onPress: () => editRecord(resource, record.id, previousFields),
+    });
+  };
+}
