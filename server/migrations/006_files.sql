@@ -13,6 +13,7 @@ CREATE TABLE IF NOT EXISTS files (
   uploaded_by BINARY(36) NOT NULL,
   uploaded_at DATETIME(6) NOT NULL,
   state ENUM('uploading', 'ready') NOT NULL,
+  verified BOOLEAN NOT NULL,
   KEY files_parent (parent_id, parent_type, state),
   KEY files_state (state, uploaded_at),
   CONSTRAINT files_workspace FOREIGN KEY (workspace_id) REFERENCES workspaces (id)

@@ -14,7 +14,7 @@ import (
 )
 
 // CreateRecord posts body to path, requires 201 and returns the ID in the response.
-func (c *Client) CreateRecord(path string, body Body) uuid.UUID {
+func (c *Client) CreateRecord(path string, body any) uuid.UUID {
 	c.t.Helper()
 	return DecodeResponse[struct{ ID uuid.UUID }](c.t, c.Post(path, body), http.StatusCreated).ID
 }

@@ -17,6 +17,7 @@ import (
 	"deskrover/server/api"
 	"deskrover/server/internal/app"
 	"deskrover/server/internal/apperror"
+	"deskrover/server/internal/changefeed"
 	"deskrover/server/internal/database/databasetest"
 	"deskrover/server/internal/model"
 )
@@ -35,11 +36,12 @@ type Option func(dependencies *app.Dependencies)
 func NewServer(t *testing.T, options ...Option) *Server {
 	t.Helper()
 	dependencies := app.Dependencies{
-		DB:            databasetest.GetDatabase().DB,
-		Logger:        slog.New(slog.NewTextHandler(t.Output(), &slog.HandlerOptions{Level: slog.LevelError})),
-		Clock:         time.Now,
-		Authenticator: fakeAuthenticator{},
-		Publisher:     discardPublisher{},
+		DB:                 databasetest.GetDatabase().DB,
+		Logger:             slog.New(slog.NewTextHandler(t.Output(), &slog.HandlerOptions{Level: slog.LevelError})),
+		Clock:              time.Now,
+		Authenticator:      fakeAuthenticator{},
+		Publisher:          discardPublisher{},
+		AssignmentNotifier: discardNotifier{},
 	}
 	for _, option := range options {
 		option(&dependencies)
@@ -76,3 +78,9 @@ func (fakeAuthenticator) Authenticate(_ context.Context, accessToken string) (mo
 type discardPublisher struct{}
 
 func (discardPublisher) PublishRevision(context.Context, uuid.UUID, int64) {}
+
+type discardNotifier struct{}
+
+func (discardNotifier) NotifyAssignment(*changefeed.Transaction, *model.Ticket, model.User) error {
+	return nil
+}

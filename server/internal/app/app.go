@@ -9,21 +9,24 @@ import (
 
 	"deskrover/server/internal/asset"
 	"deskrover/server/internal/changefeed"
+	"deskrover/server/internal/file"
 	"deskrover/server/internal/httpapi"
 	"deskrover/server/internal/masterdata"
 	"deskrover/server/internal/realtime"
 	"deskrover/server/internal/savedquery"
+	"deskrover/server/internal/ticket"
 	"deskrover/server/internal/workspace"
 )
 
 // Dependencies holds what differs between production, development and tests.
 type Dependencies struct {
-	DB            *gorm.DB
-	Logger        *slog.Logger
-	Clock         changefeed.Clock
-	Authenticator httpapi.Authenticator
-	Publisher     changefeed.Publisher
-	Hub           *realtime.Hub
+	DB                 *gorm.DB
+	Logger             *slog.Logger
+	Clock              changefeed.Clock
+	Authenticator      httpapi.Authenticator
+	Publisher          changefeed.Publisher
+	Hub                *realtime.Hub
+	AssignmentNotifier ticket.AssignmentNotifier
 	// TrustedProxies and RequestsPerMinute are described at httpapi.Options.
 	TrustedProxies    []string
 	RequestsPerMinute int
@@ -37,6 +40,9 @@ func NewServices(dependencies Dependencies) httpapi.Services {
 		DB:           db,
 		Hub:          dependencies.Hub,
 		Workspaces:   workspace.NewService(db, writer, dependencies.Clock),
+		Feed:         changefeed.NewFeed(db, dependencies.Clock),
+		Tickets:      ticket.NewService(db, writer, dependencies.AssignmentNotifier),
+		Files:        file.NewService(db, writer),
 		Assets:       asset.NewService(db, writer),
 		MasterData:   masterdata.NewService(db, writer),
 		SavedQueries: savedquery.NewService(db, writer),

@@ -61,6 +61,14 @@ func CheckVersion(record model.Record, currentVersion, requestVersion int) error
 	return rejection
 }
 
+// CheckTicketUnclosed returns a ticket_closed error if ticket is closed, and therefore read-only.
+func CheckTicketUnclosed(ticket *model.Ticket) error {
+	if ticket.Status == api.TicketStatusClosed {
+		return New(api.ErrorCodeTicketClosed, "ticket %d is closed", ticket.Number)
+	}
+	return nil
+}
+
 // HasCode reports whether err is a rejection with the given code.
 func HasCode(err error, code api.ErrorCode) bool {
 	rejection, ok := errors.AsType[*Error](err)

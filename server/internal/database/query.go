@@ -35,6 +35,14 @@ func FindReference[T any](db *gorm.DB, workspaceID, id uuid.UUID, field string) 
 	return record, err
 }
 
+// FilterIfSet adds condition to query, with *value as its parameter, unless value is nil.
+func FilterIfSet[T any](query *gorm.DB, condition string, value *T) *gorm.DB {
+	if value == nil {
+		return query
+	}
+	return query.Where(condition, *value)
+}
+
 // ReadSnapshot runs read in a read-only transaction, so that all its queries see one state.
 func ReadSnapshot[T any](ctx context.Context, db *gorm.DB, read func(snapshot *gorm.DB) (T, error)) (T, error) {
 	var result T

@@ -8,9 +8,12 @@ import (
 
 	"deskrover/server/api"
 	"deskrover/server/internal/asset"
+	"deskrover/server/internal/changefeed"
+	"deskrover/server/internal/file"
 	"deskrover/server/internal/masterdata"
 	"deskrover/server/internal/realtime"
 	"deskrover/server/internal/savedquery"
+	"deskrover/server/internal/ticket"
 	"deskrover/server/internal/workspace"
 )
 
@@ -19,6 +22,9 @@ type Services struct {
 	DB           *gorm.DB
 	Hub          *realtime.Hub
 	Workspaces   *workspace.Service
+	Feed         *changefeed.Feed
+	Tickets      *ticket.Service
+	Files        *file.Service
 	Assets       *asset.Service
 	MasterData   *masterdata.Service
 	SavedQueries *savedquery.Service

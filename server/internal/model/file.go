@@ -25,6 +25,8 @@ type File struct {
 	// UploadedAt is the start of the upload.
 	UploadedAt time.Time
 	State      api.FileState
+	// Verified means that the chunks match SHA256. From then on they never change.
+	Verified bool
 }
 
 // FileChunk is a decoded part of a file's content.

@@ -24,9 +24,10 @@ func GenerateID() uuid.UUID {
 	return uuid.Must(uuid.NewV7())
 }
 
-// ResolveID returns the ID that a create request supplied, or a new one.
+// ResolveID returns the ID that a create request supplied, or a new one. The nil
+// UUID counts as absent, because GORM omits a zero primary key from its conditions.
 func ResolveID(suppliedID *uuid.UUID) uuid.UUID {
-	if suppliedID == nil {
+	if suppliedID == nil || *suppliedID == uuid.Nil {
 		return GenerateID()
 	}
 	return *suppliedID

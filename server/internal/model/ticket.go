@@ -48,6 +48,25 @@ func (t Ticket) RecordKey() RecordKey {
 	return RecordKey{api.ResourceTickets, t.ID}
 }
 
+// SetCosts replaces the cost lines and derives the total and the currency from them.
+func (t *Ticket) SetCosts(costs []CostLine) {
+	t.Costs, t.CostTotal, t.Currency = costs, decimal.Zero, nil
+	for _, cost := range costs {
+		t.CostTotal = t.CostTotal.Add(cost.Amount)
+		t.Currency = &cost.Currency
+	}
+}
+
+// CompleteEvent returns event, which has its type and values, as an event of the ticket's current version.
+func (t *Ticket) CompleteEvent(event TicketEvent, actorID uuid.UUID, now time.Time) TicketEvent {
+	event.ID = GenerateID()
+	event.TicketID = t.ID
+	event.TicketVersion = t.Version
+	event.ActorID = actorID
+	event.CreatedAt = now
+	return event
+}
+
 // TicketComment is a member's note on a ticket.
 type TicketComment struct {
 	ID        uuid.UUID

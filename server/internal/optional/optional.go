@@ -49,3 +49,11 @@ func PatchPointer[T any](target **T, field nullable.Nullable[T]) {
 		*target = ToPointer(field)
 	}
 }
+
+// AreEqual reports whether both values are nil, or both point to equal values.
+func AreEqual[T comparable](left, right *T) bool {
+	if left == nil || right == nil {
+		return left == right
+	}
+	return *left == *right
+}

@@ -1,0 +1,126 @@
+package file
+
+import (
+	"context"
+	"fmt"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
+
+	"deskrover/server/api"
+	"deskrover/server/internal/apperror"
+	"deskrover/server/internal/changefeed"
+	"deskrover/server/internal/model"
+)
+
+// Upload is a file with the chunks that the server already has.
+type Upload struct {
+	File                 *model.File
+	ReceivedChunkIndexes []int
+	IsNew                bool
+}
+
+// CreateFile starts an upload. For a known ID it returns that upload, so that a retry resumes.
+func (s *Service) CreateFile(ctx context.Context, actor changefeed.Actor, request api.FileCreate) (*Upload, error) {
+	if request.SizeBytes > MaxSizeBytes {
+		return nil, apperror.New(api.ErrorCodePayloadTooLarge, "sizeBytes is %d: the limit is %d", request.SizeBytes, MaxSizeBytes)
+	}
+	if request.SizeBytes < 1 {
+		return nil, apperror.NewFieldError("sizeBytes", "min=1")
+	}
+	file := &model.File{
+		ID:          model.ResolveID(request.ID),
+		WorkspaceID: actor.WorkspaceID,
+		ParentType:  request.ParentType,
+		ParentID:    request.ParentID,
+		Kind:        request.Kind,
+		FileName:    request.FileName,
+		MimeType:    request.MimeType,
+		SizeBytes:   request.SizeBytes,
+		SHA256:      request.Sha256,
+		ChunkCount:  (request.SizeBytes + ChunkSizeBytes - 1) / ChunkSizeBytes,
+		UploadedBy:  actor.UserID,
+		State:       api.FileStateUploading,
+	}
+	var upload *Upload
+	err := changefeed.RunWriteWithoutResult(ctx, s.writer, removeIdempotencyKey(actor), func(tx *changefeed.Transaction) error {
+		knownFile, err := findVisibleFile(tx.DB, actor, file.ID)
+		if apperror.HasCode(err, api.ErrorCodeNotFound) {
+			upload = &Upload{File: file, IsNew: true}
+			return insertFile(tx, file)
+		}
+		if err != nil {
+			return err
+		}
+		upload, err = resumeUpload(tx.DB, knownFile, request)
+		return err
+	})
+	return upload, err
+}
+
+// PutChunk stores or replaces one chunk. Once the content is verified, it changes nothing.
+func (s *Service) PutChunk(ctx context.Context, actor changefeed.Actor, fileID uuid.UUID, index int, data []byte) error {
+	return s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+		file, err := lockFile(tx, actor, fileID)
+		if err != nil {
+			return err
+		}
+		if err := checkChunk(file, index, len(data)); err != nil {
+			return err
+		}
+		if file.Verified {
+			return nil
+		}
+		chunk := model.FileChunk{FileID: fileID, ChunkIndex: index, Data: data}
+		return tx.Clauses(clause.OnConflict{UpdateAll: true}).Create(&chunk).Error
+	})
+}
+
+func insertFile(tx *changefeed.Transaction, file *model.File) error {
+	if _, err := findWritableParent(tx, file); err != nil {
+		return err
+	}
+	if err := checkFileCount(tx, file.ParentType, file.ParentID); err != nil {
+		return err
+	}
+	file.UploadedAt = tx.Now
+	return tx.DB.Create(file).Error
+}
+
+func resumeUpload(db *gorm.DB, file *model.File, request api.FileCreate) (*Upload, error) {
+	if file.ParentID != request.ParentID || file.SHA256 != request.Sha256 || file.SizeBytes != request.SizeBytes {
+		return nil, apperror.New(api.ErrorCodeAlreadyExists, "file %s exists with another parentId, sizeBytes or sha256", file.ID)
+	}
+	indexes, err := listChunkIndexes(db, file.ID)
+	return &Upload{File: file, ReceivedChunkIndexes: indexes}, err
+}
+
+func checkChunk(file *model.File, index, byteCount int) error {
+	if index < 0 || index >= file.ChunkCount {
+		rejection := apperror.NewFieldError("index", fmt.Sprintf("max=%d", file.ChunkCount-1))
+		rejection.Message = fmt.Sprintf("chunk index %d is out of range: chunkCount is %d", index, file.ChunkCount)
+		return rejection
+	}
+	if expectedByteCount := min(ChunkSizeBytes, file.SizeBytes-index*ChunkSizeBytes); byteCount != expectedByteCount {
+		return apperror.NewFieldError("data", fmt.Sprintf("len=%d", expectedByteCount))
+	}
+	return nil
+}
+
+// lockFile serializes the work on one file's chunks, which stays outside the workspace lock.
+func lockFile(tx *gorm.DB, actor changefeed.Actor, id uuid.UUID) (*model.File, error) {
+	return findVisibleFile(tx.Clauses(clause.Locking{Strength: clause.LockingStrengthUpdate}), actor, id)
+}
+
+func listChunkIndexes(db *gorm.DB, fileID uuid.UUID) ([]int, error) {
+	var indexes []int
+	err := db.Model(&model.FileChunk{}).Where("file_id = ?", fileID).Order("chunk_index").Pluck("chunk_index", &indexes).Error
+	return indexes, err
+}
+
+// removeIdempotencyKey is for the upload steps: the file ID makes them repeatable,
+// and a stored rejection would outlast a reopened ticket.
+func removeIdempotencyKey(actor changefeed.Actor) changefeed.Actor {
+	return changefeed.Actor{WorkspaceID: actor.WorkspaceID, UserID: actor.UserID}
+}
