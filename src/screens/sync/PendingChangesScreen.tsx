@@ -6,11 +6,14 @@ import {ScreenScaffold} from '../../components/layout/ScreenScaffold';
 import {EmptyState} from '../../components/states/EmptyState';
 import {usePendingChanges} from '../../hooks/usePendingChanges';
 import {useRefresh} from '../../hooks/useSyncStatus';
+import {usePendingUploads} from '../../hooks/useUploads';
+import {UploadSections} from '../files/UploadSections';
 import {RejectedChangeCard} from './RejectedChangeCard';
 import {WaitingChangeRow} from './WaitingChangeRow';
 
 export function PendingChangesScreen(): ReactElement {
   const entries = usePendingChanges();
+  const {pendingCount: uploadCount} = usePendingUploads();
   const refresh = useRefresh();
   const waitingEntries = entries.filter(({mutation}) => !mutation.rejection);
   return (
@@ -28,6 +31,7 @@ export function PendingChangesScreen(): ReactElement {
             />
           ),
       )}
+      <UploadSections />
       {waitingEntries.length > 0 && (
         <>
           <SectionLabel title="Waiting to sync" />
@@ -38,7 +42,7 @@ export function PendingChangesScreen(): ReactElement {
           </RowGroup>
         </>
       )}
-      {entries.length === 0 && (
+      {entries.length === 0 && uploadCount === 0 && (
         <EmptyState
           icon="cloud-check-outline"
           tone="success"

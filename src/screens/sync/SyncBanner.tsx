@@ -5,6 +5,7 @@ import {useConflict} from '../../hooks/useConflict';
 import {usePendingCounts} from '../../hooks/useSyncStatus';
 import {useWorkspaceNavigation} from '../../navigation/useWorkspaceNavigation';
 import {formatCount} from '../../utils/plural';
+import {FailedUploadsBanner} from '../files/FailedUploadsBanner';
 import {ConflictBanner} from './ConflictBanner';
 import {ConnectionBanner} from './ConnectionBanner';
 
@@ -31,6 +32,7 @@ export function SyncBanner({recordId}: Props): ReactElement {
           onPress={() => navigation.navigate('PendingChanges')}
         />
       )}
+      <FailedUploadsBanner parentId={recordId} />
     </>
   );
 }
