@@ -10,8 +10,8 @@ import (
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
-	"deskrover/server/api"
-	"deskrover/server/internal/apperror"
+	"deskrover/server/internal/auth"
+	"deskrover/server/internal/httpapi"
 	"deskrover/server/internal/model"
 )
 
@@ -43,35 +43,38 @@ func createMissingUsers(ctx context.Context, db *gorm.DB, logins []login) (map[s
 	usersByKey := make(map[string]model.User, len(logins))
 	err := db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		for _, login := range logins {
-			var user model.User
-			err := tx.Where(model.User{Email: model.FoldText(login.Email)}).
-				Attrs(model.User{ID: model.GenerateID(), DisplayName: login.DisplayName}).FirstOrCreate(&user).Error
+			email := model.FoldText(login.Email)
+			user, err := auth.FindUserByEmail(tx, email)
+			if user == nil && err == nil {
+				user, err = auth.CreateUser(tx, email, login.DisplayName, login.Password)
+			}
 			if err != nil {
 				return fmt.Errorf("create login %q: %w", login.Key, err)
 			}
-			usersByKey[login.Key] = user
+			usersByKey[login.Key] = *user
 		}
 		return nil
 	})
 	return usersByKey, err
 }
 
-// fixedTokenAuthenticator accepts the tokens of the logins file.
+// fixedTokenAuthenticator accepts the tokens of the logins file, and passes every other token on.
 type fixedTokenAuthenticator struct {
 	userIDsByToken map[string]uuid.UUID
+	next           httpapi.Authenticator
 }
 
-func newFixedTokenAuthenticator(logins []login, usersByKey map[string]model.User) fixedTokenAuthenticator {
+func (a fixedTokenAuthenticator) Authenticate(ctx context.Context, accessToken string) (model.Principal, error) {
+	if userID, isFixed := a.userIDsByToken[accessToken]; isFixed {
+		return model.Principal{UserID: userID, ExpiresAt: time.Now().Add(fixedTokenLifetime)}, nil
+	}
+	return a.next.Authenticate(ctx, accessToken)
+}
+
+func indexUserIDsByToken(logins []login, usersByKey map[string]model.User) map[string]uuid.UUID {
 	userIDsByToken := make(map[string]uuid.UUID, len(logins))
 	for _, login := range logins {
 		userIDsByToken[login.Token] = usersByKey[login.Key].ID
 	}
-	return fixedTokenAuthenticator{userIDsByToken: userIDsByToken}
-}
-
-func (a fixedTokenAuthenticator) Authenticate(_ context.Context, accessToken string) (model.Principal, error) {
-	if userID, isFixed := a.userIDsByToken[accessToken]; isFixed {
-		return model.Principal{UserID: userID, ExpiresAt: time.Now().Add(fixedTokenLifetime)}, nil
-	}
-	return model.Principal{}, apperror.New(api.ErrorCodeUnauthenticated, "the access token is unknown")
+	return userIDsByToken
 }

@@ -4,6 +4,8 @@ package main
 
 import (
 	"context"
+	"crypto/rand"
+	"crypto/rsa"
 	"errors"
 	"flag"
 	"fmt"
@@ -12,12 +14,16 @@ import (
 	"os"
 	"os/signal"
 	"syscall"
+	"time"
 
 	"github.com/alicebob/miniredis/v2"
+	"github.com/google/uuid"
 	"gorm.io/gorm"
 
 	"deskrover/server/internal/app"
+	"deskrover/server/internal/auth"
 	"deskrover/server/internal/database"
+	"deskrover/server/internal/httpapi"
 	"deskrover/server/internal/model"
 )
 
@@ -26,6 +32,8 @@ const (
 	emptyDatabase  = "empty"
 	seededDatabase = "seeded"
 )
+
+const signingKeyBits = 2048
 
 type options struct {
 	listenAddress     string
@@ -84,7 +92,7 @@ func runServer(ctx context.Context, options options) (err error) {
 	if err != nil {
 		return err
 	}
-	return serveRequests(ctx, db, options, newFixedTokenAuthenticator(logins, usersByKey))
+	return serveRequests(ctx, db, options, indexUserIDsByToken(logins, usersByKey))
 }
 
 func prepareDatabase(ctx context.Context, db *gorm.DB, logins []login) (map[string]model.User, error) {
@@ -97,7 +105,11 @@ func prepareDatabase(ctx context.Context, db *gorm.DB, logins []login) (map[stri
 	return createMissingUsers(ctx, db, logins)
 }
 
-func serveRequests(ctx context.Context, db *gorm.DB, options options, authenticator fixedTokenAuthenticator) error {
+func serveRequests(ctx context.Context, db *gorm.DB, options options, userIDsByToken map[string]uuid.UUID) error {
+	signingKey, err := rsa.GenerateKey(rand.Reader, signingKeyBits)
+	if err != nil {
+		return err
+	}
 	redisServer, err := miniredis.Run()
 	if err != nil {
 		return err
@@ -107,10 +119,20 @@ func serveRequests(ctx context.Context, db *gorm.DB, options options, authentica
 	if err != nil {
 		return err
 	}
+	var previewRedirectURIs []string
+	if options.previewOrigin != "" {
+		previewRedirectURIs = []string{options.previewOrigin + "/auth-callback.html"}
+	}
 	return app.Serve(ctx, listener, app.ServerOptions{
-		DB:            db,
-		Logger:        slog.New(slog.NewTextHandler(os.Stdout, &slog.HandlerOptions{Level: slog.LevelWarn})),
-		RedisURL:      "redis://" + redisServer.Addr(),
-		Authenticator: authenticator,
+		DB:                db,
+		Logger:            slog.New(slog.NewTextHandler(os.Stdout, &slog.HandlerOptions{Level: slog.LevelWarn})),
+		Clock:             time.Now,
+		RedisURL:          "redis://" + redisServer.Addr(),
+		MailSender:        terminalSender{outputDirectory: options.mailDirectory},
+		Auth:              auth.Settings{Issuer: "http://" + listener.Addr().String(), SigningKey: signingKey},
+		ExtraRedirectURIs: previewRedirectURIs,
+		WrapAuthenticator: func(next httpapi.Authenticator) httpapi.Authenticator {
+			return fixedTokenAuthenticator{userIDsByToken: userIDsByToken, next: next}
+		},
 	})
 }

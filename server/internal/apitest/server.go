@@ -20,6 +20,7 @@ import (
 	"deskrover/server/internal/changefeed"
 	"deskrover/server/internal/database/databasetest"
 	"deskrover/server/internal/model"
+	"deskrover/server/internal/realtime"
 )
 
 // Server is the API with a fake authenticator, for which a user's ID is their access token.
@@ -40,6 +41,7 @@ func NewServer(t *testing.T, options ...Option) *Server {
 		Logger:             slog.New(slog.NewTextHandler(t.Output(), &slog.HandlerOptions{Level: slog.LevelError})),
 		Clock:              time.Now,
 		Authenticator:      fakeAuthenticator{},
+		Hub:                realtime.NewHub(realtime.HeartbeatInterval),
 		Publisher:          discardPublisher{},
 		AssignmentNotifier: discardNotifier{},
 	}

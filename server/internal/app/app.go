@@ -8,6 +8,7 @@ import (
 	"gorm.io/gorm"
 
 	"deskrover/server/internal/asset"
+	"deskrover/server/internal/auth"
 	"deskrover/server/internal/changefeed"
 	"deskrover/server/internal/file"
 	"deskrover/server/internal/httpapi"
@@ -27,6 +28,7 @@ type Dependencies struct {
 	Publisher          changefeed.Publisher
 	Hub                *realtime.Hub
 	AssignmentNotifier ticket.AssignmentNotifier
+	Accounts           *auth.Service
 	// TrustedProxies and RequestsPerMinute are described at httpapi.Options.
 	TrustedProxies    []string
 	RequestsPerMinute int
@@ -39,6 +41,8 @@ func NewServices(dependencies Dependencies) httpapi.Services {
 	return httpapi.Services{
 		DB:           db,
 		Hub:          dependencies.Hub,
+		Accounts:     dependencies.Accounts,
+		Members:      workspace.NewMemberService(db, writer, dependencies.Clock, dependencies.Hub.PublishAccessChange),
 		Workspaces:   workspace.NewService(db, writer, dependencies.Clock),
 		Feed:         changefeed.NewFeed(db, dependencies.Clock),
 		Tickets:      ticket.NewService(db, writer, dependencies.AssignmentNotifier),

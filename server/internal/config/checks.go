@@ -9,6 +9,7 @@ import (
 	"net/url"
 	"os"
 	"slices"
+	"strconv"
 	"strings"
 
 	"github.com/go-playground/validator/v10"
@@ -130,6 +131,16 @@ func (server *Server) readSigningKey() error {
 func (server *Server) parseLogLevel() error {
 	if server.LogLevel.UnmarshalText([]byte(server.LogLevelName)) != nil {
 		return fmt.Errorf("LOG_LEVEL %q must be debug, info, warn or error", server.LogLevelName)
+	}
+	return nil
+}
+
+func (server *Server) parseRequestRate() (err error) {
+	if server.RequestRateText == "" {
+		return nil
+	}
+	if server.RequestsPerMinute, err = strconv.Atoi(server.RequestRateText); err != nil || server.RequestsPerMinute < 1 {
+		return fmt.Errorf("REQUESTS_PER_MINUTE %q must be a positive integer", server.RequestRateText)
 	}
 	return nil
 }

@@ -46,13 +46,16 @@ type Server struct {
 	TrustedProxies     []string `env:"TRUSTED_PROXIES"`
 	SignUpEmailDomains []string `env:"SIGNUP_EMAIL_DOMAINS"`
 	LogLevelName       string   `env:"LOG_LEVEL" envDefault:"info"`
+	RequestRateText    string   `env:"REQUESTS_PER_MINUTE"`
 	Database           Database
 	SMTP               SMTP
 	CompanyProvider    CompanyProvider
 
-	// SigningKey and LogLevel are parsed from SigningKeyFile and LogLevelName.
+	// These are parsed from the text above, so that an error names the variable and not the field.
 	SigningKey *rsa.PrivateKey `env:"-"`
 	LogLevel   slog.Level      `env:"-"`
+	// RequestsPerMinute is 0 for the default.
+	RequestsPerMinute int `env:"-"`
 }
 
 // LoadDatabase reads DATABASE_DSN from environment, which has the format of os.Environ.
@@ -76,6 +79,7 @@ func LoadServer(environment []string) (Server, error) {
 		server.normalizeSignUpEmailDomains(),
 		server.readSigningKey(),
 		server.parseLogLevel(),
+		server.parseRequestRate(),
 	)
 	return server, err
 }

@@ -82,6 +82,7 @@ func TestLoadServerNamesEachInvalidOrUnsafeVariable(t *testing.T) {
 		{"OIDC_ISSUER_URL=https://login.example.test"},
 		{"OIDC_ISSUER_URL=http://login.example.test", "OIDC_CLIENT_ID=desk", "OIDC_CLIENT_SECRET=secret"},
 		{"LOG_LEVEL=verbose"},
+		{"REQUESTS_PER_MINUTE=-1"},
 	} {
 		name, _, _ := strings.Cut(assignments[0], "=")
 

@@ -8,6 +8,7 @@ import (
 
 	"deskrover/server/api"
 	"deskrover/server/internal/asset"
+	"deskrover/server/internal/auth"
 	"deskrover/server/internal/changefeed"
 	"deskrover/server/internal/file"
 	"deskrover/server/internal/masterdata"
@@ -21,6 +22,8 @@ import (
 type Services struct {
 	DB           *gorm.DB
 	Hub          *realtime.Hub
+	Accounts     *auth.Service
+	Members      *workspace.MemberService
 	Workspaces   *workspace.Service
 	Feed         *changefeed.Feed
 	Tickets      *ticket.Service
