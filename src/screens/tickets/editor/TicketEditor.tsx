@@ -1,9 +1,5 @@
-import {FormikProvider} from 'formik';
 import type {ReactElement} from 'react';
 
-import {ActionButton} from '../../../components/controls/ActionButton';
-import {ButtonRow} from '../../../components/controls/ButtonRow';
-import {ScreenScaffold} from '../../../components/layout/ScreenScaffold';
 import type {LocalTicket} from '../../../domain/records';
 import {
   getTicketFormValues,
@@ -14,7 +10,7 @@ import {useFileSelection} from '../../../hooks/useFileSelection';
 import {useRecordEditor} from '../../../hooks/useRecordEditor';
 import {AddFileSheet} from '../../files/AddFileSheet';
 import {EditorImages} from '../../files/EditorImages';
-import {EditorNotices} from '../../sync/EditorNotices';
+import {EditorScaffold} from '../../records/EditorScaffold';
 import {formatTicketHeading} from '../ticketText';
 import {TemplateChips} from './TemplateChips';
 import {TicketFields} from './TicketFields';
@@ -45,34 +41,20 @@ export function TicketEditor({
   });
 
   return (
-    <FormikProvider value={editor.formik}>
-      <ScreenScaffold
-        layout="form"
-        leading="close"
-        title={
-          ticket ? formatTicketHeading('Edit ticket', ticket) : 'New ticket'
-        }
-        footer={
-          <ButtonRow>
-            <ActionButton
-              variant="tonal"
-              icon="camera-plus-outline"
-              label="Add image"
-              onPress={selection.openImageSheet}
-            />
-            <ActionButton
-              label="Save"
-              isLoading={editor.isSaving}
-              onPress={editor.save}
-            />
-          </ButtonRow>
-        }>
-        <EditorNotices editor={editor} />
+    <>
+      <EditorScaffold
+        editor={editor}
+        noun={ticket ? formatTicketHeading('ticket', ticket) : 'ticket'}
+        secondaryAction={{
+          icon: 'camera-plus-outline',
+          label: 'Add image',
+          onPress: selection.openImageSheet,
+        }}>
         {editor.isNew && <TemplateChips key={editor.recordId} />}
         <TicketFields />
         <EditorImages selection={selection} />
-      </ScreenScaffold>
+      </EditorScaffold>
       <AddFileSheet selection={selection} />
-    </FormikProvider>
+    </>
   );
 }

@@ -4,6 +4,7 @@ import {useIsTwoPane} from '../../../components/layout/panes';
 import {useSnackbar} from '../../../components/states/useSnackbar';
 import {useRecord} from '../../../hooks/useRecords';
 import type {WorkspaceScreenProps} from '../../../navigation/routes';
+import {useEditorExit} from '../../records/useEditorExit';
 import {TicketLoader} from '../TicketLoader';
 import {TicketEditor} from './TicketEditor';
 
@@ -15,11 +16,7 @@ export function TicketEditorScreen({
   const asset = useRecord('assets', assetId);
   const isTwoPane = useIsTwoPane();
   const showSnackbar = useSnackbar();
-
-  function returnToTicket(): void {
-    showSnackbar('Ticket saved');
-    navigation.goBack();
-  }
+  const returnToTicket = useEditorExit('Ticket saved');
 
   function openNewTicket(newTicketId: string): void {
     const params = {ticketId: newTicketId};

@@ -1,11 +1,9 @@
 import type {ReactElement} from 'react';
 
-import {AsyncContent} from '../../../components/states/AsyncContent';
 import {EmptyState} from '../../../components/states/EmptyState';
 import {ListSkeleton} from '../../../components/states/ListSkeleton';
 import {NoResultsState} from '../../../components/states/NoResultsState';
-import {useRefresh, useSyncStatus} from '../../../hooks/useSyncStatus';
-import {describeError} from '../../../utils/errorText';
+import {CachedContent} from '../../records/CachedContent';
 
 interface Props {
   isWorkspaceEmpty: boolean;
@@ -21,31 +19,24 @@ export function TicketListPlaceholder({
   onCreate,
   onClearFilters,
 }: Props): ReactElement {
-  const {hasLoaded, pullError} = useSyncStatus();
-  const {isRefreshing, onRefresh} = useRefresh();
-  const hasFailed = !hasLoaded && !isRefreshing && pullError !== null;
+  const skeleton = <ListSkeleton variant="ticket" />;
+  const emptyState = isWorkspaceEmpty ? (
+    <EmptyState
+      icon="ticket-confirmation-outline"
+      title="No tickets yet"
+      message="Tickets that you or your team create will appear here."
+      action={{label: 'Create', icon: 'plus', onPress: onCreate}}
+    />
+  ) : (
+    <NoResultsState
+      title="No matching tickets"
+      onClearFilters={onClearFilters}
+    />
+  );
   return (
-    <AsyncContent
-      hasContent={false}
-      isLoading={!hasLoaded || isSearchingServer}
-      errorMessage={hasFailed ? describeError(pullError) : null}
-      onRetry={onRefresh}
-      skeleton={<ListSkeleton variant="ticket" />}
-      empty={
-        isWorkspaceEmpty ? (
-          <EmptyState
-            icon="ticket-confirmation-outline"
-            title="No tickets yet"
-            message="Tickets that you or your team create will appear here."
-            action={{label: 'Create', icon: 'plus', onPress: onCreate}}
-          />
-        ) : (
-          <NoResultsState
-            title="No matching tickets"
-            onClearFilters={onClearFilters}
-          />
-        )
-      }
+    <CachedContent
+      skeleton={skeleton}
+      empty={isSearchingServer ? skeleton : emptyState}
     />
   );
 }

@@ -1,6 +1,7 @@
 import {MultiChoiceList} from '../../../components/controls/MultiChoiceList';
 import {createOptions} from '../../../components/controls/Option';
 import {SingleChoiceList} from '../../../components/controls/SingleChoiceList';
+import {createChoiceSection} from '../../../components/sheets/createChoiceSection';
 import type {FilterSection} from '../../../components/sheets/ListFilterSheet';
 import {PRIORITY_LABELS} from '../../../domain/ticketPriority';
 import {TICKET_SORT_LABELS} from '../../../domain/ticketSort';
@@ -14,7 +15,7 @@ import {
 import type {RecordOption} from '../../pickers/recordOptions';
 import {CreatedPane} from './CreatedPane';
 
-export type TicketFilterSection = FilterSection<TicketListView>;
+type TicketFilterSection = FilterSection<TicketListView>;
 
 const UNASSIGNED_VALUE = 'unassigned';
 
@@ -68,25 +69,6 @@ function createAssigneeSection(options: RecordOption[]): TicketFilterSection {
   };
 }
 
-function createReferenceSection(
-  title: string,
-  field: 'siteId' | 'categoryId',
-  options: RecordOption[],
-): TicketFilterSection {
-  return {
-    title,
-    isActive: view => view[field] !== null,
-    renderPane: (view, updateView) => (
-      <SingleChoiceList
-        emptyLabel={`Any ${title.toLowerCase()}`}
-        options={options.map(({value, label}) => ({value, label}))}
-        value={view[field]}
-        onChange={recordId => updateView({[field]: recordId})}
-      />
-    ),
-  };
-}
-
 export function useFilterSections(): TicketFilterSection[] {
   const memberOptions = useMemberOptions();
   const siteOptions = useSiteOptions();
@@ -94,8 +76,8 @@ export function useFilterSections(): TicketFilterSection[] {
   return [
     prioritySection,
     createAssigneeSection(memberOptions),
-    createReferenceSection('Site', 'siteId', siteOptions),
-    createReferenceSection('Category', 'categoryId', categoryOptions),
+    createChoiceSection('Site', 'siteId', siteOptions),
+    createChoiceSection('Category', 'categoryId', categoryOptions),
     createdSection,
     sortSection,
   ];
