@@ -38,14 +38,7 @@ func applyFilters(query *gorm.DB, params api.ListAssetsParams) *gorm.DB {
 	if params.Text != nil {
 		query = query.Where("INSTR(search_text, ?) > 0", []byte(model.FoldText(*params.Text)))
 	}
-	if params.SiteID != nil {
-		query = query.Where("site_id = ?", *params.SiteID)
-	}
-	if params.ContractID != nil {
-		query = query.Where("contract_id = ?", *params.ContractID)
-	}
-	if params.Status != nil {
-		query = query.Where("status IN ?", *params.Status)
-	}
-	return query
+	query = database.FilterIfSet(query, "site_id = ?", params.SiteID)
+	query = database.FilterIfSet(query, "contract_id = ?", params.ContractID)
+	return database.FilterIfSet(query, "status IN ?", params.Status)
 }

@@ -47,3 +47,7 @@ func (h *handler) UpdateAsset(ctx context.Context, request api.UpdateAssetReques
 	}
 	return api.UpdateAsset200JSONResponse(convertAsset(asset)), nil
 }
+
+func (h *handler) DeleteAsset(ctx context.Context, request api.DeleteAssetRequestObject) (api.DeleteAssetResponseObject, error) {
+	return api.DeleteAsset204Response{}, h.Assets.DeleteAsset(ctx, getActor(ctx), request.AssetID)
+}
