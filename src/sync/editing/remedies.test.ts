@@ -1,0 +1,91 @@
+import {
+  asset,
+  SITE_FIELDS,
+  startScenario,
+  ticket,
+  TICKET_FIELDS,
+} from '../../../test/sync/startScenario';
+import {flushPromises} from '../../../test/sync/SyncDevice';
+import {discardMutation, recreateRecord, retryMutation} from './remedies';
+
+jest.useFakeTimers();
+
+test('Retry sends a rejected mutation under a new key', async () => {
+  const {device, otherClient, closeAsOtherUser, getServerTicket} =
+    await startScenario();
+  await closeAsOtherUser('Their fix');
+  device.sync.writes.addComment(ticket.id, 'Still jams');
+  await flushPromises();
+  await otherClient.post(`/tickets/${ticket.id}/reopen`, {version: 2});
+
+  retryMutation(device.sync, device.mutations[0]!.id);
+  await flushPromises();
+
+  expect(getServerTicket().comments).toMatchObject([{body: 'Still jams'}]);
+});
+
+test('Reopen goes ahead of the comment that a closed ticket refused', async () => {
+  const {device, closeAsOtherUser, getServerTicket} = await startScenario();
+  await closeAsOtherUser('Their fix');
+  device.sync.writes.addComment(ticket.id, 'Still jams');
+  await flushPromises();
+
+  device.sync.writes.reopenTicket(ticket.id);
+  await flushPromises();
+
+  expect(device.mutations).toEqual([]);
+  expect(getServerTicket()).toMatchObject({
+    status: 'open',
+    comments: [{body: 'Still jams'}],
+  });
+});
+
+test('discarding a create discards its dependents and their uploads, and nothing else', async () => {
+  const {device} = await startScenario();
+  const {writes} = device.sync;
+  await device.setConnected(false);
+  const siteId = writes.createRecord('sites', SITE_FIELDS);
+  const ticketId = writes.createRecord('tickets', {...TICKET_FIELDS, siteId});
+  writes.addComment(ticketId, 'Depends on the new ticket');
+  writes.addComment(ticket.id, 'Unrelated');
+  device.uploadStore.setState({
+    uploads: [
+      {id: 'dependent', parentId: ticketId},
+      {id: 'unrelated', parentId: ticket.id},
+    ],
+  });
+
+  discardMutation(device.sync, device.mutations[0]!.id);
+
+  expect(device.mutations).toMatchObject([{fields: {body: 'Unrelated'}}]);
+  expect(device.uploadStore.getState().uploads).toMatchObject([
+    {id: 'unrelated'},
+  ]);
+});
+
+test('a mutation whose request is on its way cannot be discarded', async () => {
+  const {server, device, editTicket} = await startScenario();
+  const delay = server.faults.delayResponse(/^PATCH/);
+  editTicket({priority: 'high'});
+  await delay.arrival;
+
+  expect(discardMutation(device.sync, device.mutations[0]!.id)).toBe(false);
+  expect(device.mutations).toHaveLength(1);
+});
+
+test('creates a deleted record again with all pending edits', async () => {
+  const {server, device, otherClient} = await startScenario();
+  await device.setConnected(false);
+  device.sync.writes.editRecord('assets', asset.id, {notes: 'Fan replaced'});
+  device.sync.writes.editRecord('assets', asset.id, {status: 'in_use'});
+  await otherClient.delete(`/assets/${asset.id}`);
+  await device.setConnected(true);
+
+  recreateRecord(device.sync, asset.id);
+  await flushPromises();
+
+  expect(device.mutations).toEqual([]);
+  expect(server.workspace.listRecords('assets')).toMatchObject([
+    {name: 'Core switch', notes: 'Fan replaced', status: 'in_use'},
+  ]);
+});
