@@ -8,6 +8,7 @@ import (
 	"gorm.io/gorm"
 
 	"deskrover/server/internal/asset"
+	"deskrover/server/internal/assetcsv"
 	"deskrover/server/internal/auth"
 	"deskrover/server/internal/changefeed"
 	"deskrover/server/internal/file"
@@ -48,6 +49,7 @@ func NewServices(dependencies Dependencies) httpapi.Services {
 		Tickets:      ticket.NewService(db, writer, dependencies.AssignmentNotifier),
 		Files:        file.NewService(db, writer),
 		Assets:       asset.NewService(db, writer),
+		AssetCSV:     assetcsv.NewService(db, writer),
 		MasterData:   masterdata.NewService(db, writer),
 		SavedQueries: savedquery.NewService(db, writer),
 	}

@@ -6,7 +6,8 @@ import (
 )
 
 const (
-	maxTitleRowCount = 30
+	maxTitleRowCount    = 30
+	maxColumnNameLength = 100
 	// A single known name can be a title or a value, such as "Location".
 	minKnownColumnCount = 2
 )
@@ -66,7 +67,7 @@ func nameColumns(headerCells []string) []string {
 	names := make([]string, len(headerCells))
 	isUsed := map[string]bool{}
 	for index, cell := range headerCells {
-		name := cmp.Or(cell, fmt.Sprintf("Column %d", index+1))
+		name := cmp.Or(fmt.Sprintf("%.*s", maxColumnNameLength, cell), fmt.Sprintf("Column %d", index+1))
 		for isUsed[name] {
 			name = fmt.Sprintf("%s (column %d)", name, index+1)
 		}

@@ -8,6 +8,7 @@ import (
 
 	"deskrover/server/api"
 	"deskrover/server/internal/asset"
+	"deskrover/server/internal/assetcsv"
 	"deskrover/server/internal/auth"
 	"deskrover/server/internal/changefeed"
 	"deskrover/server/internal/file"
@@ -29,6 +30,7 @@ type Services struct {
 	Tickets      *ticket.Service
 	Files        *file.Service
 	Assets       *asset.Service
+	AssetCSV     *assetcsv.Service
 	MasterData   *masterdata.Service
 	SavedQueries *savedquery.Service
 }

@@ -1,0 +1,43 @@
+package assetcsv
+
+import (
+	"errors"
+	"fmt"
+	"strings"
+
+	"deskrover/server/api"
+	"deskrover/server/internal/apperror"
+	"deskrover/server/internal/csvtable"
+)
+
+const maxQuotedErrorCount = 10
+
+func newRequestError(field, rule, message string) error {
+	rejection := apperror.NewFieldError(field, rule)
+	rejection.Message = message
+	return rejection
+}
+
+func convertReadError(err error) error {
+	if quoteError, ok := errors.AsType[*csvtable.QuoteError](err); ok {
+		return newRequestError("file", fmt.Sprintf("unmatched_quote=%d", quoteError.Line), err.Error())
+	}
+	switch {
+	case errors.Is(err, csvtable.ErrEncoding):
+		return newRequestError("file", "encoding", err.Error())
+	case errors.Is(err, csvtable.ErrNoRows):
+		return newRequestError("file", "no_rows", err.Error())
+	case errors.Is(err, csvtable.ErrTooManyRows), errors.Is(err, csvtable.ErrTooManyColumns):
+		return apperror.New(api.ErrorCodePayloadTooLarge, "%s", err)
+	default:
+		return err
+	}
+}
+
+func newFaultyRowsError(plan *importPlan) error {
+	lines := []string{fmt.Sprintf("nothing was imported, because faultyRowCount is %d. The first errors:", plan.faultyRowCount)}
+	for _, rowError := range plan.rowErrors[:min(len(plan.rowErrors), maxQuotedErrorCount)] {
+		lines = append(lines, rowError.Message)
+	}
+	return newRequestError("file", "faulty_rows", strings.Join(lines, "\n"))
+}
