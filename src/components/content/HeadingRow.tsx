@@ -12,6 +12,7 @@ interface Props {
   title: string;
   variant: TextVariant;
   color?: ColorToken;
+  maxLineCount?: number;
   meta?: string;
   action?: Action;
 }
@@ -20,6 +21,7 @@ export function HeadingRow({
   title,
   variant,
   color,
+  maxLineCount,
   meta,
   action,
 }: Props): ReactElement {
@@ -29,6 +31,7 @@ export function HeadingRow({
         role="heading"
         variant={variant}
         color={color}
+        numberOfLines={maxLineCount}
         style={styles.title}>
         {title}
       </Typography>
@@ -49,5 +52,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     columnGap: spacing.row,
   },
-  title: {flexGrow: 1, flexShrink: 1},
+  title: {flexGrow: 1, flexShrink: 1, minWidth: 0},
 });

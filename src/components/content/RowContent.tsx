@@ -12,6 +12,8 @@ export interface RowContentProps {
   title: string;
   titleVariant?: TextVariant;
   subtitle?: string;
+  /** Truncates the title and the subtitle, for a row whose detail shows them whole. */
+  maxLineCount?: number;
   leading?: ReactNode;
   /** Shown directly after the title. */
   badge?: ReactNode;
@@ -26,6 +28,7 @@ export function RowContent({
   title,
   titleVariant = 'bodyBold',
   subtitle,
+  maxLineCount,
   leading,
   badge,
   trailing,
@@ -39,13 +42,19 @@ export function RowContent({
       <View style={[styles.wrappingRow, styles.body]}>
         <View style={[styles.text, {flexBasis: MIN_TEXT_WIDTH * fontScale}]}>
           <View style={styles.wrappingRow}>
-            <Typography variant={titleVariant} style={styles.title}>
+            <Typography
+              variant={titleVariant}
+              numberOfLines={maxLineCount}
+              style={styles.title}>
               {title}
             </Typography>
             {badge}
           </View>
           {subtitle ? (
-            <Typography variant="secondary" color="onSurfaceVariant">
+            <Typography
+              variant="secondary"
+              color="onSurfaceVariant"
+              numberOfLines={maxLineCount}>
               {subtitle}
             </Typography>
           ) : null}

@@ -5,6 +5,9 @@ import {spacing} from '../../config/metrics';
 
 const CELL_PADDING = spacing.small / 2;
 
+/** The part of the row that is divided evenly. Below 100, so that rounding cannot wrap the row. */
+const SHARED_WIDTH_PERCENT = {equal: 99, content: 64};
+
 interface Props {
   /** `equal` gives every button the same width; `content` sizes each by its label. */
   sizing?: 'equal' | 'content';
@@ -14,8 +17,9 @@ interface Props {
 /** Buttons that share a row. One that does not fit moves to the next row. */
 export function ButtonRow({sizing = 'equal', children}: Props): ReactElement {
   const buttons = Children.toArray(children);
-  const minWidthPercent =
-    sizing === 'equal' ? Math.floor(99 / buttons.length) : 0;
+  const minWidthPercent = Math.floor(
+    SHARED_WIDTH_PERCENT[sizing] / buttons.length,
+  );
   return (
     <View style={styles.row}>
       {Children.map(buttons, button => (

@@ -1,17 +1,17 @@
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
-import {DatePickerModal} from 'react-native-paper-dates';
 
-import {toDateOnly} from '../../domain/dateOnly';
+import type {DateOnly} from '../../domain/dateOnly';
 import {formatDateOnly} from '../../utils/dates';
+import {useSheet} from '../sheets/useSheet';
+import {CalendarSheet} from './CalendarSheet';
 import type {FieldProps} from './FieldFrame';
+import {MonthCalendar} from './MonthCalendar';
 import {PickerField} from './PickerField';
-import {useCalendarDate, useCalendarModal} from './useCalendarModal';
 
 export interface DateFieldProps extends FieldProps {
-  /** A date as YYYY-MM-DD. */
-  value: string | null;
-  onChange: (value: string | null) => void;
+  value: DateOnly | null;
+  onChange: (value: DateOnly | null) => void;
   placeholder?: string;
   isClearable?: boolean;
 }
@@ -23,8 +23,13 @@ export function DateField({
   isClearable,
   ...fieldProps
 }: DateFieldProps): ReactElement {
-  const calendar = useCalendarModal();
-  const selectedDate = useCalendarDate(value);
+  const sheet = useSheet();
+
+  function selectDate(date: DateOnly): void {
+    onChange(date);
+    sheet.close();
+  }
+
   return (
     <View>
       <PickerField
@@ -32,19 +37,12 @@ export function DateField({
         valueText={value === null ? undefined : formatDateOnly(value)}
         placeholder={placeholder}
         icon="calendar-outline"
-        onPress={calendar.open}
+        onPress={sheet.open}
         onClear={isClearable ? () => onChange(null) : undefined}
       />
-      <DatePickerModal
-        {...calendar.props}
-        mode="single"
-        label={fieldProps.label}
-        date={selectedDate}
-        onConfirm={({date}) => {
-          calendar.close();
-          onChange(date ? toDateOnly(date) : value);
-        }}
-      />
+      <CalendarSheet {...sheet.props} title={fieldProps.label}>
+        <MonthCalendar value={value} onChange={selectDate} />
+      </CalendarSheet>
     </View>
   );
 }

@@ -1,17 +1,20 @@
-import type {ReactElement} from 'react';
-import {View} from 'react-native';
-import {DatePickerModal} from 'react-native-paper-dates';
+import {type ReactElement, useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {Calendar} from 'react-native-paper-dates';
 
-import {toDateOnly} from '../../domain/dateOnly';
+import {type DateOnly, parseDateOnly, toDateOnly} from '../../domain/dateOnly';
 import {formatDateRange} from '../../utils/dates';
+import {ActionButton} from '../controls/ActionButton';
+import {useSheet} from '../sheets/useSheet';
+import {calendarProps} from './calendarProps';
+import {CalendarSheet} from './CalendarSheet';
 import type {FieldProps} from './FieldFrame';
 import {PickerField} from './PickerField';
-import {useCalendarDate, useCalendarModal} from './useCalendarModal';
 
-/** Inclusive dates as YYYY-MM-DD. Null leaves that end open. */
+/** Both bounds are inclusive. Null leaves that end open. */
 interface DateRange {
-  from: string | null;
-  to: string | null;
+  from: DateOnly | null;
+  to: DateOnly | null;
 }
 
 interface Props extends FieldProps {
@@ -26,37 +29,53 @@ export function DateRangeField({
   placeholder = 'Any time',
   ...fieldProps
 }: Props): ReactElement {
-  const calendar = useCalendarModal();
-  const startDate = useCalendarDate(value.from);
-  const endDate = useCalendarDate(value.to);
+  const sheet = useSheet();
+  const [{from, to}, setDraft] = useState(value);
+
+  function openCalendar(): void {
+    setDraft(value);
+    sheet.open();
+  }
+
+  function applyDraft(): void {
+    onChange({from, to});
+    sheet.close();
+  }
+
   return (
     <View>
       <PickerField
         {...fieldProps}
-        valueText={
-          startDate || endDate
-            ? formatDateRange(value.from, value.to)
-            : undefined
-        }
+        valueText={formatDateRange(value.from, value.to) || undefined}
         placeholder={placeholder}
         icon="calendar-outline"
-        onPress={calendar.open}
+        onPress={openCalendar}
         onClear={() => onChange({from: null, to: null})}
       />
-      <DatePickerModal
-        {...calendar.props}
-        mode="range"
-        label={fieldProps.label}
-        startDate={startDate}
-        endDate={endDate}
-        onConfirm={range => {
-          calendar.close();
-          onChange({
-            from: range.startDate ? toDateOnly(range.startDate) : null,
-            to: range.endDate ? toDateOnly(range.endDate) : null,
-          });
-        }}
-      />
+      <CalendarSheet
+        {...sheet.props}
+        title={fieldProps.label}
+        subtitle={
+          formatDateRange(from, to) || 'Choose the first day, then the last.'
+        }
+        footer={<ActionButton label="Done" onPress={applyDraft} />}>
+        <View style={styles.calendar}>
+          <Calendar
+            {...calendarProps}
+            mode="range"
+            startDate={from ? parseDateOnly(from) : undefined}
+            endDate={to ? parseDateOnly(to) : undefined}
+            onChange={({startDate, endDate}) =>
+              setDraft({
+                from: startDate ? toDateOnly(startDate) : null,
+                to: endDate ? toDateOnly(endDate) : null,
+              })
+            }
+          />
+        </View>
+      </CalendarSheet>
     </View>
   );
 }
+
+const styles = StyleSheet.create({calendar: {flexShrink: 1, height: 520}});

@@ -74,7 +74,7 @@ const styles = StyleSheet.create({
     marginBottom: spacing.small,
     paddingHorizontal: 4,
   },
-  title: {flex: 1, marginHorizontal: 4},
+  title: {flex: 1, minWidth: 0, marginHorizontal: 4},
   indentedTitle: {marginStart: spacing.row},
   content: {paddingHorizontal: spacing.gutter, paddingBottom: spacing.card},
 });

@@ -2,12 +2,12 @@ import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import ActionSheet, {ScrollView} from 'react-native-actions-sheet';
 
-import {MAX_CONTENT_WIDTH, radii, spacing} from '../../config/metrics';
+import {spacing} from '../../config/metrics';
 import {useThemeColors} from '../../config/theme';
-import {HeadingRow} from '../content/HeadingRow';
-import {Typography} from '../content/Typography';
 import type {Action} from '../controls/Action';
 import {RevealViewContext} from '../layout/useScrollReveal';
+import {SheetHeading} from './SheetHeading';
+import {sheetStyles} from './sheetStyles';
 import {type SheetProps, useSheetPresence} from './useSheetPresence';
 
 export type {SheetProps};
@@ -49,40 +49,32 @@ export function BottomSheet({
       defaultOverlayOpacity={1}
       backdropProps={{role: 'button', 'aria-label': 'Dismiss'}}
       indicatorStyle={{...styles.handle, backgroundColor: colors.outline}}
-      containerStyle={{...styles.sheet, backgroundColor: colors.surface}}>
+      containerStyle={{
+        ...sheetStyles.surface,
+        backgroundColor: colors.surface,
+      }}>
       <View onAccessibilityEscape={sheetProps.onDismiss} style={styles.body}>
         {title !== undefined && (
-          <View style={styles.gutter}>
-            <HeadingRow variant="title" title={title} action={action} />
-            {subtitle !== undefined && (
-              <Typography color="onSurfaceVariant">{subtitle}</Typography>
-            )}
-          </View>
+          <SheetHeading title={title} subtitle={subtitle} action={action} />
         )}
         {isScrollable ? (
           <ScrollView
             keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[styles.gutter, styles.stack]}>
+            contentContainerStyle={[sheetStyles.gutter, styles.stack]}>
             {content}
           </ScrollView>
         ) : (
-          <View style={[styles.gutter, styles.stack, styles.shrinkable]}>
+          <View style={[sheetStyles.gutter, styles.stack, styles.shrinkable]}>
             {content}
           </View>
         )}
-        {footer ? <View style={styles.gutter}>{footer}</View> : null}
+        {footer ? <View style={sheetStyles.gutter}>{footer}</View> : null}
       </View>
     </ActionSheet>
   );
 }
 
 const styles = StyleSheet.create({
-  sheet: {
-    width: '100%',
-    maxWidth: MAX_CONTENT_WIDTH,
-    borderTopLeftRadius: radii.sheet,
-    borderTopRightRadius: radii.sheet,
-  },
   handle: {width: 44, height: 4, marginTop: 10, marginBottom: 0, opacity: 0.5},
   body: {
     flexShrink: 1,
@@ -90,7 +82,6 @@ const styles = StyleSheet.create({
     paddingTop: spacing.field,
     paddingBottom: spacing.gutter,
   },
-  gutter: {paddingHorizontal: spacing.gutter},
   stack: {gap: spacing.field},
   shrinkable: {flexShrink: 1},
 });

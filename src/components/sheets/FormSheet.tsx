@@ -38,7 +38,11 @@ export function FormSheet({
             label="Cancel"
             onPress={sheetProps.onDismiss}
           />
-          <ActionButton label={submitLabel} onPress={submitOnce} />
+          <ActionButton
+            label={submitLabel}
+            isLoading={isSubmitting}
+            onPress={submitOnce}
+          />
         </ButtonRow>
       }
     />

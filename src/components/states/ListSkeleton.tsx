@@ -20,7 +20,7 @@ interface Props {
 /** Has no gutter: render it as a list's empty component or in a scrolling scaffold. */
 export function ListSkeleton({
   variant = 'row',
-  rowCount = 6,
+  rowCount = 8,
 }: Props): ReactElement {
   const opacity = useSharedValue(1);
   const pulseStyle = useAnimatedStyle(() => ({opacity: opacity.get()}));

@@ -2,10 +2,8 @@ import {FormikProvider, type FormikValues, useFormik} from 'formik';
 import type {ReactElement, ReactNode} from 'react';
 import type {z} from 'zod';
 
-import {ActionButton} from '../../components/controls/ActionButton';
-import {ButtonRow} from '../../components/controls/ButtonRow';
 import {useFormField} from '../../components/forms/useFormField';
-import {BottomSheet} from '../../components/sheets/BottomSheet';
+import {FormSheet} from '../../components/sheets/FormSheet';
 import {useSheet} from '../../components/sheets/useSheet';
 import {useSnackbar} from '../../components/states/useSnackbar';
 import type {EditableResource, RecordFields} from '../../domain/records';
@@ -66,21 +64,13 @@ export function CreatableRecordPicker<
         {...pickerProps}
         create={canCreate ? {label: form.title, onPress: openForm} : undefined}
       />
-      <BottomSheet
+      <FormSheet
         {...sheet.props}
         title={form.title}
-        footer={
-          <ButtonRow>
-            <ActionButton
-              variant="neutral"
-              label="Cancel"
-              onPress={sheet.close}
-            />
-            <ActionButton label="Create" onPress={formik.handleSubmit} />
-          </ButtonRow>
-        }>
+        submitLabel="Create"
+        onSubmit={formik.handleSubmit}>
         <FormikProvider value={formik}>{form.fields}</FormikProvider>
-      </BottomSheet>
+      </FormSheet>
     </>
   );
 }

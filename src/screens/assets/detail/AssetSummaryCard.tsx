@@ -15,22 +15,26 @@ import {getAssetIcon} from '../assetIcon';
 import {AssetStatusPill} from '../AssetStatusPill';
 
 const MISSING_VALUE = 'Not set';
+const MAX_SHORT_NAME_LENGTH = 24;
 
 export function AssetSummaryCard({asset}: {asset: Asset}): ReactElement {
   const {currency} = useCurrentWorkspace();
   const typeName = useRecord('categories', asset.typeCategoryId)?.name;
   const {manufacturer, model, serial, purchaseDate, purchasePrice} = asset;
+  const hasLongName = asset.name.length > MAX_SHORT_NAME_LENGTH;
+  const statusPill = <AssetStatusPill status={asset.status} />;
   return (
     <Card>
       <RowContent
         leading={<IconCircle icon={getAssetIcon(typeName)} size={52} />}
         title={asset.name}
-        titleVariant="title"
+        titleVariant={hasLongName ? 'cardTitle' : 'title'}
+        badge={hasLongName && statusPill}
         subtitle={joinDetails([
           typeName,
           [manufacturer, model].join(' ').trim(),
         ])}
-        trailing={<AssetStatusPill status={asset.status} />}
+        trailing={!hasLongName && statusPill}
       />
       <DetailGrid>
         <DetailField

@@ -26,6 +26,7 @@ export const AssetRow = memo(function AssetRow({
     <RowCard
       leading={<IconCircle icon={getAssetIcon(typeName)} size={44} />}
       title={asset.name}
+      maxLineCount={2}
       badge={<SyncStatePill recordId={asset.id} />}
       subtitle={joinDetails([asset.inventoryNo, typeName, siteName])}
       trailing={<AssetStatusPill status={asset.status} />}

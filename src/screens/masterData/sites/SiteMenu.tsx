@@ -15,7 +15,7 @@ export function SiteMenu(props: RecordMenuProps<Site>): ReactElement {
   const deactivateItem: MenuItem = {
     icon: 'archive-outline',
     label: 'Deactivate',
-    description: 'Stays on its records, but can no longer be chosen',
+    description: 'Stays on its records, but can’t be chosen',
     onPress: () => editSite({active: false}, `${site.name} deactivated`),
   };
   const activateItem: MenuItem = {
