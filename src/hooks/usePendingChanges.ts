@@ -18,7 +18,7 @@ import {useWorkspaceRuntime} from './useRuntime';
 interface PendingChangeActions {
   retryMutation: (mutation: Mutation) => void;
   reopenTicket: (ticketId: string) => void;
-  recreateRecord: (recordId: string) => void;
+  recreateRecord: (rejected: Mutation) => void;
   canDiscard: (mutation: Mutation) => boolean;
   getDiscardScope: (mutation: Mutation) => DiscardScope;
   /** Returns false if the mutation has been sent in the meantime. */
@@ -51,7 +51,7 @@ export function usePendingChangeActions(): PendingChangeActions {
   return {
     retryMutation: ({id}) => retryMutation(runtime, id),
     reopenTicket: runtime.writes.reopenTicket,
-    recreateRecord: recordId => recreateRecord(runtime, recordId),
+    recreateRecord: rejected => recreateRecord(runtime, rejected),
     canDiscard,
     getDiscardScope: mutation => getDiscardScope(runtime, mutation),
     discardMutation: ({id}) => discardMutation(runtime, id),

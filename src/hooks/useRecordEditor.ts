@@ -104,8 +104,7 @@ export function useRecordEditor<
       schema.parse(values),
     );
     setLocked(true);
-    const isGone = !runtime.records.getRecord(source.resource, recordId);
-    restartSession({recordId, presetValues: isGone ? values : undefined});
+    restartSession({recordId});
 
     await waitForAnswer(runtime, mutationId);
     if (findMutation(runtime.outbox, mutationId)?.rejection) {

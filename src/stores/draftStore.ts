@@ -1,9 +1,12 @@
 import type {StoreApi} from 'zustand';
 
-import type {FieldValues} from '../domain/records';
+import type {EditableResource, FieldValues} from '../domain/records';
 import type {KeyValueStore} from '../platform/PlatformServices';
+import type {TextDraftName} from '../sync/editing/ticketWrites';
 import type {RecordBase} from '../sync/outbox/Mutation';
 import {createPersistedStore} from './createPersistedStore';
+
+type FormName = EditableResource | TextDraftName;
 
 export interface Draft {
   /** Names the form: `tickets/new`, `tickets/<ID>` or `comment/<ticket ID>`. */
@@ -25,8 +28,12 @@ export function createDraftStore(storage: KeyValueStore): DraftStore {
   });
 }
 
-export function getDraftKey(formName: string, recordId = 'new'): string {
+export function getDraftKey(formName: FormName, recordId = 'new'): string {
   return `${formName}/${recordId}`;
+}
+
+export function getFormName(draft: Draft): FormName {
+  return draft.key.split('/')[0] as FormName;
 }
 
 export function isNewRecordDraft(draft: Draft): boolean {

@@ -1,23 +1,26 @@
 import type {ReactElement} from 'react';
 
-import {RowGroup} from '../../components/content/RowGroup';
 import type {SheetProps} from '../../components/sheets/BottomSheet';
 import {ConfirmPrompt} from '../../components/sheets/ConfirmPrompt';
 import {useSnackbar} from '../../components/states/useSnackbar';
+import {filterFields} from '../../domain/records';
+import type {FieldValues} from '../../domain/records';
 import {usePendingChangeActions} from '../../hooks/usePendingChanges';
 import type {Mutation} from '../../sync/outbox/Mutation';
-import {formatFieldValue, getFieldLabel} from './fieldText';
-import {FieldValue} from './FieldValue';
+import {formatFieldValue} from './fieldText';
+import {FieldValueList} from './FieldValueList';
 import {joinCounts} from './mutationText';
 
 interface Props extends SheetProps {
   mutation: Mutation;
 }
 
-function listEnteredFields(mutation: Mutation): [string, unknown][] {
-  return Object.entries('fields' in mutation ? mutation.fields : {}).filter(
-    ([name, value]) =>
-      mutation.kind === 'edit' || formatFieldValue(name, value),
+/** A create also holds the fields that the user has left empty. */
+function getEnteredFields(mutation: Mutation): FieldValues {
+  return filterFields(
+    'fields' in mutation ? mutation.fields : {},
+    (name, value) =>
+      mutation.kind !== 'create' || formatFieldValue(name, value) !== '',
   );
 }
 
@@ -33,7 +36,6 @@ export function DiscardChangePrompt({
     'other change': dependents.length,
     upload: uploadCount,
   });
-  const fields = listEnteredFields(mutation);
   return (
     <ConfirmPrompt
       {...sheetProps}
@@ -52,18 +54,7 @@ export function DiscardChangePrompt({
             : 'This change was already sent',
         )
       }>
-      {fields.length > 0 && (
-        <RowGroup>
-          {fields.map(([name, value]) => (
-            <FieldValue
-              key={name}
-              label={getFieldLabel(name)}
-              name={name}
-              value={value}
-            />
-          ))}
-        </RowGroup>
-      )}
+      <FieldValueList values={getEnteredFields(mutation)} />
     </ConfirmPrompt>
   );
 }

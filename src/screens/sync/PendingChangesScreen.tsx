@@ -4,16 +4,19 @@ import {RowGroup} from '../../components/content/RowGroup';
 import {SectionLabel} from '../../components/content/SectionLabel';
 import {ScreenScaffold} from '../../components/layout/ScreenScaffold';
 import {EmptyState} from '../../components/states/EmptyState';
+import {useDrafts} from '../../hooks/useDrafts';
 import {usePendingChanges} from '../../hooks/usePendingChanges';
 import {useRefresh} from '../../hooks/useSyncStatus';
 import {usePendingUploads} from '../../hooks/useUploads';
 import {UploadSections} from '../files/UploadSections';
+import {DraftRow} from './DraftRow';
 import {RejectedChangeCard} from './RejectedChangeCard';
 import {WaitingChangeRow} from './WaitingChangeRow';
 
 export function PendingChangesScreen(): ReactElement {
   const entries = usePendingChanges();
   const {pendingCount: uploadCount} = usePendingUploads();
+  const drafts = useDrafts();
   const refresh = useRefresh();
   const waitingEntries = entries.filter(({mutation}) => !mutation.rejection);
   return (
@@ -42,7 +45,17 @@ export function PendingChangesScreen(): ReactElement {
           </RowGroup>
         </>
       )}
-      {entries.length === 0 && uploadCount === 0 && (
+      {drafts.length > 0 && (
+        <>
+          <SectionLabel title="Drafts" />
+          <RowGroup>
+            {drafts.map(draft => (
+              <DraftRow key={draft.id} draft={draft} />
+            ))}
+          </RowGroup>
+        </>
+      )}
+      {entries.length + uploadCount + drafts.length === 0 && (
         <EmptyState
           icon="cloud-check-outline"
           tone="success"

@@ -11,7 +11,7 @@ import type {Mutation, Rejection} from '../../sync/outbox/Mutation';
 import {ConflictSheet} from './ConflictSheet';
 import {DiscardChangePrompt} from './DiscardChangePrompt';
 import {describeRejection} from './mutationText';
-import {useMutationTitle} from './useMutationTitle';
+import {useChangeTitle} from './useChangeTitle';
 import {useRemedyAction} from './useRemedyAction';
 
 interface Props {
@@ -20,7 +20,7 @@ interface Props {
 }
 
 export function RejectedChangeCard({mutation, rejection}: Props): ReactElement {
-  const title = useMutationTitle(mutation);
+  const title = useChangeTitle(mutation);
   const conflict = useConflict(mutation.recordId);
   const conflictSheet = useSheet();
   const discardPrompt = useSheet();

@@ -1,9 +1,9 @@
 import type {ReactElement} from 'react';
 
-import {ConfirmPrompt} from '../../components/sheets/ConfirmPrompt';
 import {useSheet} from '../../components/sheets/useSheet';
 import {Notice} from '../../components/states/Notice';
 import type {EditorStatus} from '../../hooks/useRecordEditor';
+import {DiscardDraftPrompt} from './DiscardDraftPrompt';
 
 export function RestoredDraftNotice({
   editor,
@@ -20,17 +20,10 @@ export function RestoredDraftNotice({
         message="It is not saved yet."
         action={{label: 'Discard draft', onPress: prompt.open}}
       />
-      <ConfirmPrompt
+      <DiscardDraftPrompt
         {...prompt.props}
-        icon="trash-can-outline"
-        title="Discard this draft?"
-        message={
-          editor.isNew
-            ? 'Everything you typed or attached here will be removed.'
-            : 'The form goes back to the saved values.'
-        }
-        confirmLabel="Discard"
-        onConfirm={editor.discardDraft}
+        isNewRecord={editor.isNew}
+        onDiscard={editor.discardDraft}
       />
     </>
   );

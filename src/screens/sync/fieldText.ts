@@ -55,7 +55,8 @@ function formatText(name: string, text: string): string {
     case 'purchasePrice':
     case 'monthlyCost':
     case 'unitPrice':
-      return formatAmount(text);
+      // A draft holds an amount as it was typed.
+      return /^\d+\.\d\d$/.test(text) ? formatAmount(text) : text;
     default:
       return text;
   }
@@ -69,7 +70,9 @@ export function formatFieldValue(name: string, value: unknown): string {
   if (typeof value === 'boolean') {
     return value ? 'Yes' : 'No';
   }
-  return typeof value === 'string' ? formatText(name, value) : '';
+  return typeof value === 'string' && value !== ''
+    ? formatText(name, value)
+    : '';
 }
 
 /** `title`, `title and site` or `title, site and priority` */

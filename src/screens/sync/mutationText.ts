@@ -1,20 +1,9 @@
-import type {IconName} from '../../components/content/Icon';
 import {describeFieldErrors} from '../../domain/validation';
 import type {QueueEntry} from '../../sync/outbox/dependencies';
-import type {Mutation, Rejection} from '../../sync/outbox/Mutation';
+import type {Rejection} from '../../sync/outbox/Mutation';
 import {describeErrorCode} from '../../utils/errorText';
 import {formatCount} from '../../utils/plural';
 import {getFieldLabel, joinWords} from './fieldText';
-
-export const MUTATION_ICONS: Record<Mutation['kind'], IconName> = {
-  create: 'plus',
-  edit: 'pencil-outline',
-  start: 'play',
-  close: 'check',
-  reopen: 'restore',
-  comment: 'comment-text-outline',
-  cost: 'cash-multiple',
-};
 
 export function describeRejection({code, fieldErrors}: Rejection): string {
   if (code === null) {

@@ -6,28 +6,7 @@ import {
 } from '../../hooks/usePendingChanges';
 import {useWorkspaceNavigation} from '../../navigation/useWorkspaceNavigation';
 import type {Mutation} from '../../sync/outbox/Mutation';
-
-function openEditor(
-  {navigate}: ReturnType<typeof useWorkspaceNavigation>,
-  {resource, recordId}: Mutation,
-): void {
-  switch (resource) {
-    case 'tickets':
-      return navigate('TicketEditor', {ticketId: recordId});
-    case 'assets':
-      return navigate('AssetEditor', {assetId: recordId});
-    case 'sites':
-      return navigate('SiteEditor', {siteId: recordId});
-    case 'contracts':
-      return navigate('ContractEditor', {contractId: recordId});
-    case 'categories':
-      return navigate('CategoryEditor', {categoryId: recordId});
-    case 'templates':
-      return navigate('TemplateEditor', {templateId: recordId});
-    case 'queries':
-      return navigate('QueryEditor', {queryId: recordId});
-  }
-}
+import {openEditor} from './openEditor';
 
 /** Returns the button that can get a rejected mutation accepted. */
 export function useRemedyAction(
@@ -43,7 +22,11 @@ export function useRemedyAction(
     case 'review':
       return {label: 'Review', onPress: onReview};
     case 'edit':
-      return {label: 'Edit', onPress: () => openEditor(navigation, rejected)};
+      return {
+        label: 'Edit',
+        onPress: () =>
+          openEditor(navigation, rejected.resource, rejected.recordId),
+      };
     case 'retry':
       return {label: 'Retry', onPress: () => actions.retryMutation(rejected)};
     case 'reopen':
@@ -58,7 +41,7 @@ export function useRemedyAction(
       return {
         label: 'Create again',
         onPress() {
-          actions.recreateRecord(rejected.recordId);
+          actions.recreateRecord(rejected);
           showSnackbar('Created again with your edits');
         },
       };

@@ -16,6 +16,7 @@ import type {Draft} from '../../stores/draftStore';
 import {createMutation} from '../outbox/Mutation';
 import type {Operation} from '../outbox/Mutation';
 import type {SyncContext} from '../SyncContext';
+import {discardDraft} from './discardDraft';
 import {enqueueSave} from './enqueueSave';
 import {getCurrentBase} from './recordBase';
 
@@ -23,14 +24,14 @@ import {getCurrentBase} from './recordBase';
 export interface EditSession<R extends EditableResource = EditableResource> {
   recordId: string;
   isNew: boolean;
-  /** The record when the session opened. Undefined if it is new or gone. */
+  /** The record when the session opened. Undefined if it is new or unknown. */
   record: FullRecord<R> | undefined;
   /** The changed form values of an earlier session. */
   restoredValues: FieldValues;
   storeValues: (changedValues: FieldValues) => void;
   /** Queues the `fields` that differ from `record`, and ends the session. */
   saveFields: (fields: FieldValues) => {recordId: string; mutationId: string};
-  /** Ends the session. For a new record it also discards the uploads. */
+  /** Ends the session. */
   discardDraft: () => void;
 }
 
@@ -48,20 +49,38 @@ function createDraft(
   };
 }
 
+/** Of a deleted record, the pending edits or the draft still hold the editable fields, which is all that a form reads. */
+function getLastKnownRecord<R extends EditableResource>(
+  context: SyncContext,
+  resource: R,
+  {recordId, base}: Draft,
+): FullRecord<R> | undefined {
+  const fields = {
+    ...base?.fields,
+    ...getCurrentBase(context, {resource, recordId}).fields,
+  };
+  const recoveredRecord = hasFields(fields)
+    ? (fields as FullRecord<R>)
+    : undefined;
+  return context.records.getRecord(resource, recordId) ?? recoveredRecord;
+}
+
 /** Without `recordId`, the session creates a record. */
 export function openEditSession<R extends EditableResource>(
   context: SyncContext,
   resource: R,
   recordId?: string,
 ): EditSession<R> {
-  const {records, drafts, pendingUploads} = context;
+  const {drafts} = context;
   const isNew = recordId === undefined;
-  const record = isNew ? undefined : records.getRecord(resource, recordId);
   const storedDraft = findDraft(drafts, getDraftKey(resource, recordId));
   let draft =
     storedDraft && (isNew || hasFields(storedDraft.values))
       ? storedDraft
       : createDraft(context, resource, recordId);
+  const record = isNew
+    ? undefined
+    : getLastKnownRecord(context, resource, draft);
   let hasEnded = false;
   // Stored while still empty, so that its base version follows the user's accepted edits.
   putDraft(drafts, draft);
@@ -100,11 +119,7 @@ export function openEditSession<R extends EditableResource>(
       return {recordId: savedId, mutationId: id};
     },
     discardDraft() {
-      const {key, recordId: discardedId} = getDraft();
-      if (isNew) {
-        pendingUploads.discardUploads(discardedId);
-      }
-      removeDrafts(drafts, discardedDraft => discardedDraft.key === key);
+      discardDraft(context, getDraft());
       hasEnded = true;
     },
   };

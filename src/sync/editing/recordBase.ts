@@ -1,7 +1,7 @@
 import {filterFields} from '../../domain/records';
-import type {EditableRecord} from '../../domain/records';
+import type {EditableRecord, FieldValues} from '../../domain/records';
 import {isVersioned} from '../outbox/Mutation';
-import type {RecordBase, RecordReference} from '../outbox/Mutation';
+import type {Mutation, RecordBase, RecordReference} from '../outbox/Mutation';
 import {listRecordMutations} from '../outbox/outboxStore';
 import type {SyncContext} from '../SyncContext';
 
@@ -36,6 +36,15 @@ export function toRecordBase(record: EditableRecord): RecordBase {
   };
 }
 
+/** Returns the fields of a record that is no longer cached, as its pending edits would have left them. */
+function recoverFields(mutations: readonly Mutation[]): FieldValues {
+  const edits = mutations.filter(mutation => mutation.kind === 'edit');
+  return edits.reduce(
+    (fields, edit) => ({...fields, ...edit.fields}),
+    edits[0]?.base.fields ?? {},
+  );
+}
+
 /**
  * Returns the base for a change that begins now. Its version is that of the first pending
  * edit, if there is one: that edit's values may hide a newer cached version from the user.
@@ -45,8 +54,10 @@ export function getCurrentBase(
   {resource, recordId}: RecordReference,
 ): RecordBase {
   const record = records.getRecord(resource, recordId);
-  // Without the record, the lowest version cannot overwrite anyone's edit.
-  const base = record ? toRecordBase(record) : {version: 1, fields: {}};
-  const firstEdit = listRecordMutations(outbox, recordId).find(isVersioned);
-  return {...base, version: firstEdit?.base.version ?? base.version};
+  const mutations = listRecordMutations(outbox, recordId);
+  return {
+    // Without either, the lowest version cannot overwrite anyone's edit.
+    version: mutations.find(isVersioned)?.base.version ?? record?.version ?? 1,
+    fields: record ? toRecordBase(record).fields : recoverFields(mutations),
+  };
 }

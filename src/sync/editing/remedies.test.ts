@@ -81,7 +81,7 @@ test('creates a deleted record again with all pending edits', async () => {
   await otherClient.delete(`/assets/${asset.id}`);
   await device.setConnected(true);
 
-  recreateRecord(device.sync, asset.id);
+  recreateRecord(device.sync, device.mutations[0]!);
   await flushPromises();
 
   expect(device.mutations).toEqual([]);

@@ -9,13 +9,10 @@ import {
   renewMutation,
 } from '../outbox/Mutation';
 import type {Mutation} from '../outbox/Mutation';
-import {
-  findMutation,
-  listRecordMutations,
-  replaceMutations,
-} from '../outbox/outboxStore';
+import {findMutation, replaceMutations} from '../outbox/outboxStore';
 import type {SyncContext} from '../SyncContext';
 import {findConflict} from './findConflict';
+import {getCurrentBase} from './recordBase';
 import {isClosedTicket} from './ticketTransitions';
 
 export type Remedy = 'review' | 'reopen' | 'edit' | 'recreate' | 'retry';
@@ -67,27 +64,16 @@ export function retryMutation({outbox}: SyncContext, mutationId: string): void {
 }
 
 /** Replaces the pending edits of a record that someone else has deleted with the create of a copy. */
-export function recreateRecord({outbox}: SyncContext, recordId: string): void {
-  const edits = listRecordMutations(outbox, recordId).filter(
-    mutation => mutation.kind === 'edit',
-  );
-  const [firstEdit] = edits;
-  if (!firstEdit) {
-    return;
-  }
-  const fields = edits.reduce(
-    (mergedFields, edit) => ({...mergedFields, ...edit.fields}),
-    firstEdit.base.fields,
-  );
+export function recreateRecord(context: SyncContext, rejected: Mutation): void {
   const create = createMutation(
-    {resource: firstEdit.resource, recordId: generateUuid()},
-    {kind: 'create', fields},
+    {resource: rejected.resource, recordId: generateUuid()},
+    {kind: 'create', fields: getCurrentBase(context, rejected).fields},
   );
-  replaceMutations(outbox, mutation => {
-    if (mutation.recordId !== recordId) {
+  replaceMutations(context.outbox, mutation => {
+    if (mutation.recordId !== rejected.recordId) {
       return mutation;
     }
-    return mutation === firstEdit ? create : [];
+    return mutation.id === rejected.id ? create : [];
   });
 }
 

@@ -1,7 +1,12 @@
 import {getRecordName} from '../../domain/records';
 import type {EditableResource, ListedRecord} from '../../domain/records';
 import {useRecord} from '../../hooks/useRecords';
-import type {Mutation} from '../../sync/outbox/Mutation';
+import type {Mutation, RecordBase} from '../../sync/outbox/Mutation';
+
+/** A mutation, or the draft of one. */
+export type Change = Pick<Mutation, 'kind' | 'resource' | 'recordId'> & {
+  base?: RecordBase | null;
+};
 
 const RESOURCE_NOUNS: Record<EditableResource, string> = {
   tickets: 'ticket',
@@ -24,23 +29,23 @@ const TITLE_PREFIXES: Record<Mutation['kind'], string> = {
 };
 
 function describeRecord(
-  mutation: Mutation,
+  change: Change,
   record: ListedRecord | undefined,
 ): string {
   if (record && 'number' in record && record.number !== null) {
     return `#${record.number}`;
   }
   // A deleted record's name survives in the base of its edit.
-  const baseFields = 'base' in mutation ? mutation.base.fields : {};
+  const baseFields = change.base?.fields ?? {};
   const name = record
     ? getRecordName(record)
     : (baseFields.name ?? baseFields.title);
-  const noun = RESOURCE_NOUNS[mutation.resource];
+  const noun = RESOURCE_NOUNS[change.resource];
   return name ? `${noun} “${name}”` : noun;
 }
 
 /** `Edit to #1042` or `New asset “Loan laptop”` */
-export function useMutationTitle(mutation: Mutation): string {
-  const record = useRecord(mutation.resource, mutation.recordId);
-  return `${TITLE_PREFIXES[mutation.kind]} ${describeRecord(mutation, record)}`;
+export function useChangeTitle(change: Change): string {
+  const record = useRecord(change.resource, change.recordId);
+  return `${TITLE_PREFIXES[change.kind]} ${describeRecord(change, record)}`;
 }
