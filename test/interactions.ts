@@ -1,0 +1,15 @@
+import {screen, userEvent} from '@testing-library/react-native';
+
+/** Presses the last control that has `role` and `name`. An open sheet comes last, so its control wins. */
+export async function pressControl(role: string, name: string | RegExp): Promise<void> {
+  const controls = await screen.findAllByRole(role, {name});
+  await userEvent.press(controls.at(-1)!);
+}
+
+export function pressButton(name: string | RegExp): Promise<void> {
+  return pressControl('button', name);
+}
+
+export async function fillField(label: string, text: string): Promise<void> {
+  await userEvent.paste(await screen.findByLabelText(label), text);
+}
