@@ -1,0 +1,78 @@
+import {act, screen, waitFor} from '@testing-library/react-native';
+
+import {buildCostLine} from '../../../../test/factories';
+import {
+  fillField,
+  pressControl,
+  renderTicketDetail,
+} from '../../../../test/ticketSteps';
+
+const cost = buildCostLine({description: 'Roller', currency: 'CHF'});
+const ticketWithCost = {
+  id: cost.ticketId,
+  costs: [cost],
+  costTotal: '25.00',
+  currency: 'CHF',
+};
+
+async function fillCostSheet(
+  quantity: string,
+  unitPrice: string,
+): Promise<void> {
+  await pressControl('Add cost');
+  await fillField('Description', 'Cable');
+  await fillField('Quantity', quantity);
+  await fillField('Unit price', unitPrice);
+}
+
+test('the form shows the amount before saving', async () => {
+  await renderTicketDetail();
+
+  await fillCostSheet('1,5', '18,40');
+
+  expect(screen.getByText('27.60 EUR')).toBeOnTheScreen();
+});
+
+test('an ambiguous price gets a message beside its field', async () => {
+  await renderTicketDetail();
+  await fillCostSheet('1', '1,234');
+
+  await pressControl('Save cost');
+
+  expect(await screen.findByText(/^1,234 is unclear/)).toBeOnTheScreen();
+});
+
+test("a new line takes the ticket's currency and raises its total", async () => {
+  const {getServerTicket} = await renderTicketDetail(ticketWithCost);
+  await fillCostSheet('1', '5');
+
+  await pressControl('Save cost');
+
+  await waitFor(() => expect(getServerTicket().costTotal).toBe('30.00'));
+  expect(screen.getByText('30.00 CHF')).toBeOnTheScreen();
+});
+
+test('deleting the last line asks first and frees the currency', async () => {
+  const {getServerTicket} = await renderTicketDetail(ticketWithCost);
+  await pressControl(/Roller/);
+  await pressControl('Delete cost');
+  await screen.findByText('Delete this cost?');
+  expect(getServerTicket().costs).toHaveLength(1);
+
+  await pressControl('Delete');
+  await screen.findByText('Cost deleted');
+  await pressControl('Add cost');
+
+  expect(await screen.findByLabelText('Currency: EUR')).toBeOnTheScreen();
+});
+
+test('a stored line cannot be deleted offline', async () => {
+  const {services} = await renderTicketDetail(ticketWithCost);
+  await act(async () => services.connectivity.setConnected(false));
+
+  await pressControl(/Roller/);
+
+  expect(
+    await screen.findByRole('button', {name: 'Delete cost'}),
+  ).toBeDisabled();
+});
