@@ -1,3 +1,4 @@
+import {createIncrementalSort} from './incrementalSort';
 import {memoizeByIdentity} from './memoizeByIdentity';
 import {getRecordName, type ListedRecord} from './records';
 
@@ -12,14 +13,16 @@ const getSortKey = memoizeByIdentity((record: ListedRecord) =>
     .replace(/\d+/g, digits => digits.padStart(PADDED_NUMBER_LENGTH, '0')),
 );
 
+/** Returns a sort for a list that changes: it orders like `sortByName`, and only inserts the changed records. */
+export function createNameSort<Item extends ListedRecord>(): (
+  records: readonly Item[],
+) => Item[] {
+  return createIncrementalSort<Item>(getSortKey);
+}
+
 /** Ignores case and accents, and orders "Laptop 2" before "Laptop 10". Equally named assets follow their inventory numbers. */
 export function sortByName<Item extends ListedRecord>(
   records: readonly Item[],
 ): Item[] {
-  return records
-    .map(record => ({record, key: getSortKey(record)}))
-    .sort((left, right) =>
-      left.key < right.key ? -1 : Number(left.key > right.key),
-    )
-    .map(({record}) => record);
+  return createNameSort<Item>()(records);
 }

@@ -1,8 +1,8 @@
-import {useMemo} from 'react';
+import {useMemo, useState} from 'react';
 
 import type {Asset} from '../api/types';
 import {type AssetFilter, filterAssets} from '../domain/assetFilter';
-import {sortByName} from '../domain/nameSort';
+import {createNameSort} from '../domain/nameSort';
 import {getTicketKeys, type ListedTicket} from '../domain/ticketKeys';
 import {useRecords} from './useRecords';
 import {useWorkspaceRuntime} from './useRuntime';
@@ -16,7 +16,8 @@ export interface AssetMatches {
 
 export function useAssetMatches(filter: AssetFilter): AssetMatches {
   const assets = useRecords('assets');
-  const sortedAssets = useMemo(() => sortByName(assets), [assets]);
+  const [sortAssets] = useState(createNameSort<Asset>);
+  const sortedAssets = useMemo(() => sortAssets(assets), [sortAssets, assets]);
   const matches = useMemo(
     () => filterAssets(sortedAssets, filter),
     [sortedAssets, filter],
