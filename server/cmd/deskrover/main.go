@@ -21,6 +21,8 @@ const usage = `Usage: deskrover <command>
   serve           Apply pending migrations, then run the server
   migrate         Apply pending migrations
   create-user     Create an account: -email ADDRESS -name NAME [-password-stdin]
+  import-assets   Import a CSV file: -workspace NAME -user ADDRESS [-dry-run] [-skip-faulty-rows]
+                  [-date-order day_first|month_first] [-default-site NAME] [-column FIELD=NAME]... FILE
   reset-cursors   Make every device reload its cache; run this after a restore
 
 Settings are environment variables. All commands need DATABASE_DSN.`
@@ -43,6 +45,8 @@ func runCommand(ctx context.Context, arguments []string) error {
 	switch command := arguments[0]; {
 	case command == "create-user":
 		return createUser(ctx, arguments[1:], os.Stdin)
+	case command == "import-assets":
+		return importAssets(ctx, arguments[1:], os.Stdout)
 	case len(arguments) > 1:
 		return fmt.Errorf("unexpected argument %q\n\n%s", arguments[1], usage)
 	case command == "serve":

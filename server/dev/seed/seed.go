@@ -57,8 +57,8 @@ func newSeeder(db *gorm.DB, users Users) *seeder {
 		startTime:     time.Now(),
 	}
 	clock := func() time.Time { return s.startTime.Add(-time.Duration(s.currentAge)) }
-	s.writer = changefeed.NewWriter(db, discardEvents{}, clock)
-	s.Services = app.NewServices(app.Dependencies{DB: db, Clock: clock, Publisher: discardEvents{}, AssignmentNotifier: discardEvents{}})
+	s.writer = changefeed.NewWriter(db, changefeed.DiscardPublisher{}, clock)
+	s.Services = app.NewServices(app.Dependencies{DB: db, Clock: clock, Publisher: changefeed.DiscardPublisher{}, AssignmentNotifier: discardNotifier{}})
 	return s
 }
 
@@ -82,11 +82,9 @@ func (s *seeder) formatDay(dayOffset int) string {
 	return s.startTime.AddDate(0, 0, dayOffset).Format(time.DateOnly)
 }
 
-// discardEvents sends neither revisions nor assignment mails for back-dated writes.
-type discardEvents struct{}
+// discardNotifier sends no assignment mail for back-dated writes.
+type discardNotifier struct{}
 
-func (discardEvents) PublishRevision(context.Context, uuid.UUID, int64) {}
-
-func (discardEvents) NotifyAssignment(*changefeed.Transaction, *model.Ticket, model.User) error {
+func (discardNotifier) NotifyAssignment(*changefeed.Transaction, *model.Ticket, model.User) error {
 	return nil
 }
