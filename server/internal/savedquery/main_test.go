@@ -1,0 +1,11 @@
+package savedquery_test
+
+import (
+	"testing"
+
+	"deskrover/server/internal/database/databasetest"
+)
+
+func TestMain(m *testing.M) {
+	databasetest.RunTests(m)
+}
