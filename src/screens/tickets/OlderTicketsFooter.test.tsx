@@ -4,7 +4,7 @@ import {subDays} from 'date-fns/subDays';
 import {buildTicket} from '../../../test/factories';
 import {FakeServer} from '../../../test/fakeServer/FakeServer';
 import {renderApp, restartApp} from '../../../test/renderApp';
-import {pressControl} from '../../../test/ticketSteps';
+import {pressButton} from '../../../test/interactions';
 
 function createServer(): FakeServer {
   const closedAt = subDays(Date.now(), 90).toISOString();
@@ -42,17 +42,17 @@ test('a failed page keeps the cached rows and offers Retry', async () => {
   await screen.findByText('Older closed tickets could not be loaded.');
   expect(screen.getByText('VPN down')).toBeOnTheScreen();
 
-  await pressControl('Retry');
+  await pressButton('Retry');
 
   expect(await screen.findByText('Old backup')).toBeOnTheScreen();
 });
 
 test('a reopened older ticket is listed once, as open', async () => {
   await renderApp(createServer());
-  await pressControl(/Old backup/);
+  await pressButton(/Old backup/);
 
-  await pressControl('Reopen');
-  await pressControl('Back');
+  await pressButton('Reopen');
+  await pressButton('Back');
 
   await waitFor(() =>
     expect(screen.getByRole('button', {name: /Old backup/})).toHaveTextContent(

@@ -1,14 +1,11 @@
 import {act, screen} from '@testing-library/react-native';
 
 import {queuePhoto} from '../../../test/pickers';
-import {
-  fillField,
-  pressControl,
-  renderTicketDetail,
-} from '../../../test/ticketSteps';
+import {fillField, pressButton} from '../../../test/interactions';
+import {renderTicketDetail} from '../../../test/renderTicketDetail';
 
 async function findRowOnList() {
-  await pressControl('Back');
+  await pressButton('Back');
   return screen.findByRole('button', {name: /Printer jam/});
 }
 
@@ -16,7 +13,7 @@ test('marks a ticket whose change is waiting', async () => {
   const {services} = await renderTicketDetail();
   await act(async () => services.connectivity.setConnected(false));
 
-  await pressControl('Start');
+  await pressButton('Start');
 
   expect(await findRowOnList()).toHaveTextContent(
     /#1.*In progress.*Waiting to sync/,
@@ -28,7 +25,7 @@ test('marks a ticket whose change was rejected', async () => {
   server.faults.refuseRequest('POST /comments', 'record_limit_reached');
 
   await fillField('Add comment', 'Cable swapped');
-  await pressControl('Send comment');
+  await pressButton('Send comment');
   await screen.findAllByText('Needs attention');
 
   expect(await findRowOnList()).toHaveTextContent(/Needs attention/);
@@ -39,7 +36,7 @@ test('marks a ticket whose upload failed', async () => {
   queuePhoto(services);
   await act(async () => services.connectivity.setConnected(false));
 
-  await pressControl('Take photo');
+  await pressButton('Take photo');
   await screen.findByText('1 image was not uploaded');
 
   expect(await findRowOnList()).toHaveTextContent(/1 upload failed/);

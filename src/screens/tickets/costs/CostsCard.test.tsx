@@ -1,11 +1,8 @@
 import {act, screen, waitFor} from '@testing-library/react-native';
 
 import {buildCostLine} from '../../../../test/factories';
-import {
-  fillField,
-  pressControl,
-  renderTicketDetail,
-} from '../../../../test/ticketSteps';
+import {fillField, pressButton} from '../../../../test/interactions';
+import {renderTicketDetail} from '../../../../test/renderTicketDetail';
 
 const cost = buildCostLine({description: 'Roller', currency: 'CHF'});
 const ticketWithCost = {
@@ -19,7 +16,7 @@ async function fillCostSheet(
   quantity: string,
   unitPrice: string,
 ): Promise<void> {
-  await pressControl('Add cost');
+  await pressButton('Add cost');
   await fillField('Description', 'Cable');
   await fillField('Quantity', quantity);
   await fillField('Unit price', unitPrice);
@@ -37,7 +34,7 @@ test('an ambiguous price gets a message beside its field', async () => {
   await renderTicketDetail();
   await fillCostSheet('1', '1,234');
 
-  await pressControl('Save cost');
+  await pressButton('Save cost');
 
   expect(await screen.findByText(/^1,234 is unclear/)).toBeOnTheScreen();
 });
@@ -46,7 +43,7 @@ test("a new line takes the ticket's currency and raises its total", async () => 
   const {getServerTicket} = await renderTicketDetail(ticketWithCost);
   await fillCostSheet('1', '5');
 
-  await pressControl('Save cost');
+  await pressButton('Save cost');
 
   await waitFor(() => expect(getServerTicket().costTotal).toBe('30.00'));
   expect(screen.getByText('30.00 CHF')).toBeOnTheScreen();
@@ -54,14 +51,14 @@ test("a new line takes the ticket's currency and raises its total", async () => 
 
 test('deleting the last line asks first and frees the currency', async () => {
   const {getServerTicket} = await renderTicketDetail(ticketWithCost);
-  await pressControl(/Roller/);
-  await pressControl('Delete cost');
+  await pressButton(/Roller/);
+  await pressButton('Delete cost');
   await screen.findByText('Delete this cost?');
   expect(getServerTicket().costs).toHaveLength(1);
 
-  await pressControl('Delete');
+  await pressButton('Delete');
   await screen.findByText('Cost deleted');
-  await pressControl('Add cost');
+  await pressButton('Add cost');
 
   expect(await screen.findByLabelText('Currency: EUR')).toBeOnTheScreen();
 });
@@ -70,7 +67,7 @@ test('a stored line cannot be deleted offline', async () => {
   const {services} = await renderTicketDetail(ticketWithCost);
   await act(async () => services.connectivity.setConnected(false));
 
-  await pressControl(/Roller/);
+  await pressButton(/Roller/);
 
   expect(
     await screen.findByRole('button', {name: 'Delete cost'}),

@@ -12,11 +12,8 @@ import {
 } from '../../../../test/factories';
 import {FakeServer} from '../../../../test/fakeServer/FakeServer';
 import {renderApp, restartApp} from '../../../../test/renderApp';
-import {
-  fillField,
-  pressControl,
-  renderTicketDetail,
-} from '../../../../test/ticketSteps';
+import {fillField, pressButton} from '../../../../test/interactions';
+import {renderTicketDetail} from '../../../../test/renderTicketDetail';
 import type {Ticket} from '../../../api/types';
 
 const closedFields: Partial<Ticket> = {
@@ -39,7 +36,7 @@ test.each(['Start', 'Unassigned: Assign to me'])(
   async buttonName => {
     const {getServerTicket} = await renderTicketDetail();
 
-    await pressControl(buttonName);
+    await pressButton(buttonName);
 
     await waitFor(() =>
       expect(getServerTicket()).toMatchObject({
@@ -54,7 +51,7 @@ test('sending a comment stores it and empties the field', async () => {
   const {getServerTicket} = await renderTicketDetail();
 
   await fillField('Add comment', ' Voltage <200 V ');
-  await pressControl('Send comment');
+  await pressButton('Send comment');
 
   await waitFor(() =>
     expect(getServerTicket().comments).toMatchObject([
@@ -69,7 +66,7 @@ test('a comment that is too long gets a message and stays in the field', async (
   await renderTicketDetail();
 
   await fillField('Add comment', 'a'.repeat(5001));
-  await pressControl('Send comment');
+  await pressButton('Send comment');
 
   expect(
     screen.getByText('Use at most 5000 characters. This has 5001.'),
@@ -106,17 +103,17 @@ test('the camera takes one tap while a comment is being typed', async () => {
   const {services} = await renderTicketDetail();
   await fillField('Add comment', 'Cable swapped');
 
-  await pressControl('Take photo');
+  await pressButton('Take photo');
 
   expect(services.imagePicker.takePhoto).toHaveBeenCalledTimes(1);
 });
 
 test('a short resolution blocks the close', async () => {
   const {server} = await renderTicketDetail();
-  await pressControl('Close ticket');
+  await pressButton('Close ticket');
 
   await fillField('Resolution', 'Done');
-  await pressControl('Close ticket');
+  await pressButton('Close ticket');
 
   expect(
     screen.getByText('Describe the fix in at least 5 characters.'),
@@ -138,7 +135,7 @@ test('a closed ticket names who closed it and offers only Reopen', async () => {
 test('the timeline keeps the resolution after Reopen', async () => {
   await renderTicketDetail(closedFields);
 
-  await pressControl('Reopen');
+  await pressButton('Reopen');
 
   expect(await screen.findByText(/reopened the ticket/)).toBeOnTheScreen();
   expect(screen.getByText('Replaced roller')).toBeOnTheScreen();
@@ -151,7 +148,7 @@ test('a long timeline shows its earlier entries on request', async () => {
   await renderTicketDetail({comments});
   expect(screen.queryByText('Step 2')).toBeNull();
 
-  await pressControl('Show 2 earlier entries');
+  await pressButton('Show 2 earlier entries');
 
   expect(screen.getByText('Step 1')).toBeOnTheScreen();
 });

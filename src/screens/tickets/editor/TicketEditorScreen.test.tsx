@@ -5,9 +5,10 @@ import {FakeServer} from '../../../../test/fakeServer/FakeServer';
 import {renderApp, restartApp} from '../../../../test/renderApp';
 import {
   fillField,
+  pressButton,
   pressControl,
-  renderTicketDetail,
-} from '../../../../test/ticketSteps';
+} from '../../../../test/interactions';
+import {renderTicketDetail} from '../../../../test/renderTicketDetail';
 
 async function renderNewTicket() {
   const warehouse = buildSite({name: 'Warehouse'});
@@ -23,7 +24,7 @@ async function renderNewTicket() {
     ],
   });
   const services = await renderApp(server);
-  await pressControl('Create');
+  await pressButton('Create');
   return {server, services};
 }
 
@@ -31,15 +32,15 @@ async function chooseOption(
   fieldName: string,
   optionName: string,
 ): Promise<void> {
-  await pressControl(fieldName);
-  await pressControl(optionName, 'radio');
+  await pressButton(fieldName);
+  await pressControl('radio', optionName);
 }
 
 test('saving a ticket from a template opens its detail', async () => {
   const {server} = await renderNewTicket();
 
-  await pressControl('Printer jam', 'checkbox');
-  await pressControl('Save');
+  await pressControl('checkbox', 'Printer jam');
+  await pressButton('Save');
 
   expect(await screen.findByText('Ticket #1')).toBeOnTheScreen();
   expect(server.workspace.listRecords('tickets')).toMatchObject([
@@ -51,9 +52,9 @@ test('a template replaces typed text only after a confirmation', async () => {
   await renderNewTicket();
   await fillField('Title', 'Tray 2');
 
-  await pressControl('Printer jam', 'checkbox');
+  await pressControl('checkbox', 'Printer jam');
   expect(screen.getByLabelText('Title')).toHaveDisplayValue('Tray 2');
-  await pressControl('Replace');
+  await pressButton('Replace');
 
   expect(await screen.findByDisplayValue('Paper is stuck')).toBeOnTheScreen();
 });
@@ -62,7 +63,7 @@ test('a short title gets a message and is not sent', async () => {
   const {server} = await renderNewTicket();
 
   await fillField('Title', 'ab');
-  await pressControl('Save');
+  await pressButton('Save');
 
   expect(
     await screen.findByText('Enter a title of at least 3 characters.'),
@@ -93,8 +94,8 @@ test('a ticket created offline shows "Waiting to sync" in place of its number', 
   await act(async () => services.connectivity.setConnected(false));
 
   await fillField('Title', 'Switch fan noisy');
-  await pressControl('Save');
-  await pressControl('Back');
+  await pressButton('Save');
+  await pressButton('Back');
 
   expect(
     await screen.findByRole('button', {name: /Switch fan noisy/}),
@@ -106,17 +107,17 @@ test('the draft of a new ticket survives a restart', async () => {
   await fillField('Description', 'The fan rattles.');
 
   await restartApp(services);
-  await pressControl('Create');
+  await pressButton('Create');
 
   expect(await screen.findByDisplayValue('The fan rattles.')).toBeOnTheScreen();
 });
 
 test('saving an edit returns to the detail, whose timeline has both values', async () => {
   await renderTicketDetail({title: 'VPN slow'});
-  await pressControl('Edit');
+  await pressButton('Edit');
 
   await fillField('Title', 'VPN down');
-  await pressControl('Save');
+  await pressButton('Save');
 
   expect(
     await screen.findByText(

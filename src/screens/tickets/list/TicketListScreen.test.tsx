@@ -8,7 +8,11 @@ import {
 } from '../../../../test/factories';
 import {FakeServer} from '../../../../test/fakeServer/FakeServer';
 import {renderApp, restartApp} from '../../../../test/renderApp';
-import {fillField, pressControl} from '../../../../test/ticketSteps';
+import {
+  fillField,
+  pressButton,
+  pressControl,
+} from '../../../../test/interactions';
 
 const warehouse = buildSite({name: 'Warehouse'});
 
@@ -67,7 +71,7 @@ test.each([
 ] as const)('filters by %s', async (name, role, expectedNumbers) => {
   await renderApp(createServer());
 
-  await pressControl(name, role);
+  await pressControl(role, name);
 
   expect(listTicketNumbers().sort()).toEqual(expectedNumbers);
 });
@@ -83,34 +87,34 @@ test('a search narrows the rows and the counts', async () => {
 
 test('Clear filters brings every ticket back', async () => {
   await renderApp(createServer());
-  await pressControl('Urgent', 'checkbox');
+  await pressControl('checkbox', 'Urgent');
   await fillField('Search title or number', 'coffee');
 
-  await pressControl('Clear filters');
+  await pressButton('Clear filters');
 
   expect(listTicketNumbers()).toHaveLength(4);
 });
 
 test('a filter from the sheet can be removed through its chip', async () => {
   await renderApp(createServer());
-  await pressControl('Filters');
-  await pressControl('Site', 'tab');
-  await pressControl('Warehouse', 'radio');
-  await pressControl('Apply');
+  await pressButton('Filters');
+  await pressControl('tab', 'Site');
+  await pressControl('radio', 'Warehouse');
+  await pressButton('Apply');
   expect(listTicketNumbers()).toEqual(['#4']);
 
-  await pressControl('Remove filter Warehouse');
+  await pressButton('Remove filter Warehouse');
 
   expect(listTicketNumbers()).toHaveLength(4);
 });
 
 test('filters and order survive a restart, and the search text does not', async () => {
   const services = await renderApp(createServer());
-  await pressControl('Filters');
-  await pressControl('Sort by', 'tab');
-  await pressControl('Highest priority', 'radio');
-  await pressControl('Apply');
-  await pressControl('Urgent', 'checkbox');
+  await pressButton('Filters');
+  await pressControl('tab', 'Sort by');
+  await pressControl('radio', 'Highest priority');
+  await pressButton('Apply');
+  await pressControl('checkbox', 'Urgent');
   await fillField('Search title or number', 'vpn');
 
   await restartApp(services);
