@@ -1,4 +1,4 @@
-import type {ReactElement, ReactNode} from 'react';
+import {type ReactElement, type ReactNode, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import ActionSheet, {ScrollView} from 'react-native-actions-sheet';
 
@@ -36,6 +36,10 @@ export function BottomSheet({
 }: Props): ReactElement {
   const colors = useThemeColors();
   const bindings = useSheetPresence(sheetProps);
+  // ActionSheet positions itself only when its own size changes, which a rotation
+  // need not cause. So each layout of the window alters the padding by one unit.
+  const [windowLayoutCount, setWindowLayoutCount] = useState(0);
+  const paddingBottom = spacing.card + (windowLayoutCount % 2);
   // A field in the sheet must not scroll the screen behind it.
   const content = (
     <RevealViewContext value={null}>{children}</RevealViewContext>
@@ -45,6 +49,12 @@ export function BottomSheet({
       {...bindings}
       gestureEnabled
       disableElevation
+      ExtraOverlayComponent={
+        <View
+          onLayout={() => setWindowLayoutCount(count => count + 1)}
+          style={styles.windowOverlay}
+        />
+      }
       overlayColor={colors.backdrop}
       defaultOverlayOpacity={1}
       backdropProps={{role: 'button', 'aria-label': 'Dismiss'}}
@@ -53,7 +63,9 @@ export function BottomSheet({
         ...sheetStyles.surface,
         backgroundColor: colors.surface,
       }}>
-      <View onAccessibilityEscape={sheetProps.onDismiss} style={styles.body}>
+      <View
+        onAccessibilityEscape={sheetProps.onDismiss}
+        style={[styles.body, {paddingBottom}]}>
         {title !== undefined && (
           <SheetHeading title={title} subtitle={subtitle} action={action} />
         )}
@@ -80,8 +92,8 @@ const styles = StyleSheet.create({
     flexShrink: 1,
     gap: spacing.field,
     paddingTop: spacing.field,
-    paddingBottom: spacing.gutter,
   },
+  windowOverlay: {...StyleSheet.absoluteFill, pointerEvents: 'none'},
   stack: {gap: spacing.field},
   shrinkable: {flexShrink: 1},
 });
