@@ -5,6 +5,8 @@ import {AssetDetailScreen} from '../screens/assets/AssetDetailScreen';
 import {AssetEditorScreen} from '../screens/assets/AssetEditorScreen';
 import {ImageViewerScreen} from '../screens/files/viewer/ImageViewerScreen';
 import {PdfViewerScreen} from '../screens/files/viewer/PdfViewerScreen';
+import {AssetImportScreen} from '../screens/importExport/AssetImportScreen';
+import {ImportExportScreen} from '../screens/importExport/ImportExportScreen';
 import {CategoryEditorScreen} from '../screens/masterData/categories/CategoryEditorScreen';
 import {CategoryListScreen} from '../screens/masterData/categories/CategoryListScreen';
 import {ContractEditorScreen} from '../screens/masterData/contracts/ContractEditorScreen';
@@ -46,6 +48,8 @@ export function WorkspaceNavigator(): ReactElement {
       <Stack.Screen name="CategoryEditor" component={CategoryEditorScreen} />
       <Stack.Screen name="TemplateList" component={TemplateListScreen} />
       <Stack.Screen name="TemplateEditor" component={TemplateEditorScreen} />
+      <Stack.Screen name="ImportExport" component={ImportExportScreen} />
+      <Stack.Screen name="AssetImport" component={AssetImportScreen} />
     </Stack.Navigator>
   );
 }

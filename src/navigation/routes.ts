@@ -7,6 +7,7 @@ import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 
 import type {Category, FileRecord} from '../api/types';
 import type {TicketFilter} from '../domain/ticketFilter';
+import type {SelectedFile} from '../platform/PlatformServices';
 
 type FileParams = Pick<FileRecord, 'parentType' | 'parentId'> & {
   fileId: string;
@@ -41,6 +42,7 @@ export type WorkspaceStackParams = {
   TemplateEditor: {templateId?: string} | undefined;
   Members: undefined;
   ImportExport: undefined;
+  AssetImport: {file: SelectedFile};
   PendingChanges: undefined;
   Settings: undefined;
 };
