@@ -23,8 +23,9 @@ CREATE TABLE IF NOT EXISTS tickets (
   first_image_id BINARY(36) NULL,
   version INT NOT NULL,
   UNIQUE KEY tickets_number (workspace_id, number),
-  -- Covers the order, the status filter and the text search, so a search reads no table rows.
-  KEY tickets_list (workspace_id, updated_at, id, status, number, search_text),
+  -- Covers the order and each filter that has no index of its own, so a search reads no table rows.
+  -- It descends because MySQL does not evaluate conditions inside an index that it scans backward.
+  KEY tickets_list (workspace_id, updated_at DESC, id DESC, status, priority, created_at, number, search_text),
   CONSTRAINT tickets_workspace FOREIGN KEY (workspace_id) REFERENCES workspaces (id),
   CONSTRAINT tickets_category FOREIGN KEY (category_id) REFERENCES categories (id),
   CONSTRAINT tickets_site FOREIGN KEY (site_id) REFERENCES sites (id),

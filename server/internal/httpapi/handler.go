@@ -36,7 +36,6 @@ type Services struct {
 }
 
 type handler struct {
-	api.StrictServerInterface
 	Services
 }
 

@@ -54,7 +54,8 @@ func (s *Service) ListTickets(ctx context.Context, workspaceID uuid.UUID, params
 }
 
 func filterTickets(db *gorm.DB, workspaceID uuid.UUID, params api.ListTicketsParams) *gorm.DB {
-	query := db.Model(&model.Ticket{}).Where("workspace_id = ?", workspaceID)
+	// For a filtered count, MySQL would prefer the smaller index and then read every row.
+	query := db.Table("tickets IGNORE INDEX (tickets_number)").Where("workspace_id = ?", workspaceID)
 	query = database.FilterIfSet(query, "status IN ?", params.Status)
 	query = database.FilterIfSet(query, "priority IN ?", params.Priority)
 	query = database.FilterIfSet(query, "assignee_id = ?", params.AssigneeID)
