@@ -62,11 +62,15 @@ export function isRefused({state}: Upload): boolean {
 
 export function getViewerType({
   mimeType,
-}: Pick<FileDescriptor, 'mimeType'>): 'image' | 'pdf' | null {
+  fileName,
+}: FileDescriptor): 'image' | 'pdf' | null {
   if (VIEWABLE_IMAGE_TYPES.includes(mimeType)) {
     return 'image';
   }
-  return mimeType === 'application/pdf' ? 'pdf' : null;
+  // A document provider may report no type.
+  return mimeType === 'application/pdf' || /\.pdf$/i.test(fileName)
+    ? 'pdf'
+    : null;
 }
 
 export function getFileKind(

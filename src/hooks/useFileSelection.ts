@@ -84,6 +84,11 @@ export function useFileSelection(parent: FileParent): FileSelection {
     sheet.open();
   }
 
+  function openSettings(): void {
+    setDeniedSource(null);
+    void services.openSystemSettings();
+  }
+
   return {
     parent,
     takePhoto: () => selectFiles('camera'),
@@ -91,7 +96,7 @@ export function useFileSelection(parent: FileParent): FileSelection {
     chooseFile: () => selectFiles('documents'),
     openSheet: () => openSheet(false),
     openImageSheet: () => openSheet(true),
-    openSettings: () => void services.openSystemSettings(),
+    openSettings,
     sheet,
     isImageSheet,
     deniedSource,

@@ -110,6 +110,20 @@ test('removes a failed upload that the feed reports as ready', async () => {
   expect(device.listServerFiles()).toMatchObject([{state: 'ready'}]);
 });
 
+test('finishes a confirmed upload offline, after the process ended before its removal', async () => {
+  jest
+    .spyOn(device.workspace.downloads, 'addContent')
+    .mockReturnValue(new Promise(() => {}));
+  await device.takePhoto();
+  device.runtime?.stop();
+  await device.setConnected(false);
+
+  await device.startApp();
+
+  expect(device.listUploadStates()).toEqual([]);
+  expect(device.listDurableContents()).toEqual([]);
+});
+
 test('keeps a photo that a closed ticket refuses, and uploads it after Reopen', async () => {
   const chunk = device.server.faults.delayRequest(/^PUT /);
   await device.takePhoto();

@@ -127,7 +127,6 @@ export class UploadRunner {
     const controller = new AbortController();
     const {signal} = controller;
     this.tasks.set(id, {status, controller});
-    this.setState(id, {status});
     void runTask(signal)
       .catch(error => {
         if (!signal.aborted) {
@@ -161,7 +160,10 @@ export class UploadRunner {
 
   private async sendUpload(upload: Upload, signal: AbortSignal): Promise<void> {
     const {client, fileSystem, store, localCopies, parents} = this.options;
-    store.updateUpload(upload.id, {hasStarted: true});
+    store.updateUpload(upload.id, {
+      state: {status: 'uploading'},
+      hasStarted: true,
+    });
     await transferFile(upload, {
       client,
       fileSystem,

@@ -32,7 +32,7 @@ export function FileDeletionPrompt({
       }
     : {
         title: `Delete this ${file.kind}?`,
-        message: `${file.fileName} is removed from the ${file.parentType} for everyone. This can’t be undone.`,
+        message: `${file.fileName} will be removed from the ${file.parentType} for everyone. This can’t be undone.`,
         confirmLabel: 'Delete',
       };
   return (
