@@ -14,6 +14,7 @@ import (
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
 
+	"deskrover/server/dev/seed"
 	"deskrover/server/internal/database"
 	"deskrover/server/internal/model"
 )
@@ -71,4 +72,12 @@ func markDevelopmentDatabase(db *gorm.DB) error {
 		}
 	}
 	return db.Exec("CREATE TABLE " + markerTable + " (id INT PRIMARY KEY)").Error
+}
+
+func seedEmptyDatabase(ctx context.Context, db *gorm.DB, usersByKey map[string]model.User) error {
+	var workspaceCount int64
+	if err := db.WithContext(ctx).Model(&model.Workspace{}).Count(&workspaceCount).Error; err != nil || workspaceCount > 0 {
+		return err
+	}
+	return seed.Run(ctx, db, seed.Users{Owner: usersByKey["owner"], Admin: usersByKey["admin"]})
 }

@@ -92,6 +92,11 @@ func runServer(ctx context.Context, options options) (err error) {
 	if err != nil {
 		return err
 	}
+	if options.temporaryDatabase != emptyDatabase {
+		if err := seedEmptyDatabase(ctx, db, usersByKey); err != nil {
+			return err
+		}
+	}
 	return serveRequests(ctx, db, options, indexUserIDsByToken(logins, usersByKey))
 }
 

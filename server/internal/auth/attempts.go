@@ -3,6 +3,7 @@ package auth
 import (
 	"context"
 	"fmt"
+	"net"
 	"time"
 
 	"gorm.io/gorm"
@@ -26,7 +27,7 @@ var (
 	clientLimit = attemptLimit{name: "client", maxCount: 300, window: 15 * time.Minute}
 )
 
-const incrementCounterSQL = `INSERT INTO attempt_counters (key_hash, attempt_count, expires_at) VALUES (@key, 1, @expiry)
+const incrementCounterSQL = `INSERT INTO attempt_counters SET key_hash = @key, attempt_count = 1, expires_at = @expiry
 	ON DUPLICATE KEY UPDATE
 		attempt_count = IF(expires_at > @now, attempt_count + 1, 1),
 		expires_at = IF(expires_at > @now, expires_at, @expiry)`
@@ -40,8 +41,11 @@ func (e *AttemptLimitError) Error() string {
 	return fmt.Sprintf("attempt limit reached: retry after %s", e.RetryAfter)
 }
 
-// RecordClientAttempt counts a form submission of an IP address.
+// RecordClientAttempt counts a form submission of an IPv4 address, or of the /64 network that one IPv6 client controls.
 func (s *Service) RecordClientAttempt(ctx context.Context, ipAddress string) error {
+	if ip := net.ParseIP(ipAddress); ip.To4() == nil {
+		ipAddress = ip.Mask(net.CIDRMask(64, 128)).String()
+	}
 	return s.recordAttempt(ctx, clientLimit, ipAddress)
 }
 

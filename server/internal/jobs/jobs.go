@@ -17,6 +17,7 @@ import (
 const (
 	mailConcurrency      = 4
 	mailDispatchInterval = time.Second
+	taskCheckInterval    = 250 * time.Millisecond
 	cleanupInterval      = 15 * time.Minute
 	jobTimeout           = 5 * time.Minute
 )
@@ -32,9 +33,10 @@ type Runner struct {
 // Run works until ctx ends, and then waits for the running jobs.
 func (r Runner) Run(ctx context.Context) error {
 	worker := asynq.NewServerFromRedisClient(r.Redis, asynq.Config{
-		Concurrency: mailConcurrency,
-		Logger:      asynqLogger{r.Logger},
-		LogLevel:    asynq.WarnLevel,
+		Concurrency:       mailConcurrency,
+		TaskCheckInterval: taskCheckInterval,
+		Logger:            asynqLogger{r.Logger},
+		LogLevel:          asynq.WarnLevel,
 	})
 	if err := worker.Start(asynq.HandlerFunc(r.processMailTask)); err != nil {
 		return err
