@@ -2,6 +2,7 @@ import {useMemo, useState} from 'react';
 import {useStore} from 'zustand';
 
 import {TEXT_LIMITS} from '../config/fieldLimits';
+import {hasFields} from '../domain/records';
 import {EMPTY_TICKET_FILTER} from '../domain/ticketFilter';
 import type {TicketFilter} from '../domain/ticketFilter';
 import type {TicketSortOrder} from '../domain/ticketSort';
@@ -45,7 +46,9 @@ export function useTicketListView(): TicketListViewState {
         text && Array.from(text).slice(0, TEXT_LIMITS.SearchText.max).join(''),
       );
     }
-    store.setState(storedPatch);
+    if (hasFields(storedPatch)) {
+      store.setState(storedPatch);
+    }
   }
 
   return {view, updateView};

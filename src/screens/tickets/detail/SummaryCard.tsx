@@ -20,14 +20,14 @@ export function SummaryCard({ticket}: {ticket: LocalTicket}): ReactElement {
     <Card>
       <View style={styles.marks}>
         <TicketStatusPill status={ticket.status} />
-        <PriorityMark priority={ticket.priority} />
-        <View style={styles.updateState}>
-          <SyncMark recordId={ticket.id}>
-            <Typography variant="secondary" color="onSurfaceVariant">
-              {`Updated ${formatRelativeTime(ticket.updatedAt, currentTime)}`}
-            </Typography>
-          </SyncMark>
+        <View style={styles.priority}>
+          <PriorityMark priority={ticket.priority} />
         </View>
+        <SyncMark recordId={ticket.id}>
+          <Typography variant="secondary" color="onSurfaceVariant">
+            {`Updated ${formatRelativeTime(ticket.updatedAt, currentTime)}`}
+          </Typography>
+        </SyncMark>
       </View>
       <View style={styles.text}>
         <Typography role="heading" variant="title" selectable>
@@ -50,6 +50,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.small,
   },
-  updateState: {marginStart: 'auto'},
+  priority: {flexGrow: 1},
   text: {gap: 4},
 });

@@ -1,6 +1,4 @@
-import {useRef} from 'react';
 import type {ReactElement} from 'react';
-import type {KeyboardAwareScrollViewRef} from 'react-native-keyboard-controller';
 
 import type {IconActionProps} from '../../../components/controls/IconAction';
 import {ScreenScaffold} from '../../../components/layout/ScreenScaffold';
@@ -12,6 +10,7 @@ import {AddFileSheet} from '../../files/AddFileSheet';
 import {SyncBanner} from '../../sync/SyncBanner';
 import {CostSheet} from '../costs/CostSheet';
 import {formatTicketHeading} from '../ticketText';
+import {useScrollToEnd} from '../useScrollToEnd';
 import {CloseTicketSheet} from './CloseTicketSheet';
 import {CommentBar} from './CommentBar';
 import {ReopenBar} from './ReopenBar';
@@ -24,7 +23,7 @@ export function TicketDetail({ticket}: {ticket: LocalTicket}): ReactElement {
     parentId: ticket.id,
   });
   const refresh = useRefresh();
-  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const {scrollRef, scrollToEnd} = useScrollToEnd();
   const menu = useSheet();
   const costSheet = useSheet();
   const resolutionSheet = useSheet();
@@ -34,10 +33,6 @@ export function TicketDetail({ticket}: {ticket: LocalTicket}): ReactElement {
     label: 'Ticket actions',
     onPress: menu.open,
   };
-
-  function scrollToNewComment(): void {
-    requestAnimationFrame(() => scrollRef.current?.scrollToEnd());
-  }
 
   return (
     <>
@@ -55,7 +50,7 @@ export function TicketDetail({ticket}: {ticket: LocalTicket}): ReactElement {
             <CommentBar
               ticketId={ticket.id}
               selection={selection}
-              onSent={scrollToNewComment}
+              onSent={scrollToEnd}
             />
           )
         }>

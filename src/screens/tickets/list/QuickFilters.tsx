@@ -8,7 +8,7 @@ import {useCurrentUser} from '../../../hooks/useCurrentUser';
 import type {TicketListViewState} from '../../../hooks/useTicketListView';
 import {useFilterCriteria} from '../useFilterCriteria';
 
-/** The three shortcuts, followed by each other filter that is set. */
+/** The three shortcuts, above a chip for each other filter that is set. */
 export function QuickFilters({
   view,
   updateView,
@@ -24,38 +24,44 @@ export function QuickFilters({
   );
 
   return (
-    <ChipRow>
-      <ChoiceChip
-        icon="account-outline"
-        label="Mine"
-        isSelected={isMine}
-        onPress={() =>
-          updateView({assigneeId: isMine ? null : user.id, unassigned: false})
-        }
-      />
-      <ChoiceChip
-        icon="account-question-outline"
-        label="Unassigned"
-        isSelected={view.unassigned}
-        onPress={() =>
-          updateView({assigneeId: null, unassigned: !view.unassigned})
-        }
-      />
-      <ChoiceChip
-        icon="chevron-double-up"
-        label="Urgent"
-        isSelected={isUrgent}
-        onPress={() =>
-          updateView({priorities: isUrgent ? [] : URGENT_PRIORITIES})
-        }
-      />
-      {otherCriteria.map(({name, label, removalPatch}) => (
-        <RemovableChip
-          key={name}
-          label={label}
-          onRemove={() => updateView(removalPatch)}
+    <>
+      <ChipRow isScrollable>
+        <ChoiceChip
+          icon="account-outline"
+          label="Mine"
+          isSelected={isMine}
+          onPress={() =>
+            updateView({assigneeId: isMine ? null : user.id, unassigned: false})
+          }
         />
-      ))}
-    </ChipRow>
+        <ChoiceChip
+          icon="account-question-outline"
+          label="Unassigned"
+          isSelected={view.unassigned}
+          onPress={() =>
+            updateView({assigneeId: null, unassigned: !view.unassigned})
+          }
+        />
+        <ChoiceChip
+          icon="chevron-double-up"
+          label="Urgent"
+          isSelected={isUrgent}
+          onPress={() =>
+            updateView({priorities: isUrgent ? [] : URGENT_PRIORITIES})
+          }
+        />
+      </ChipRow>
+      {otherCriteria.length > 0 && (
+        <ChipRow>
+          {otherCriteria.map(({name, label, removalPatch}) => (
+            <RemovableChip
+              key={name}
+              label={label}
+              onRemove={() => updateView(removalPatch)}
+            />
+          ))}
+        </ChipRow>
+      )}
+    </>
   );
 }

@@ -27,7 +27,7 @@ export function TicketListPane({
 }: Props): ReactElement {
   const navigation = useWorkspaceNavigation();
   const refresh = useRefresh();
-  const {hasLoaded} = useSyncStatus();
+  const {hasLoaded, pullError} = useSyncStatus();
   const {view, updateView} = useTicketListView();
   // The search field shows a keystroke before the rows render.
   const listedView = useDeferredValue(view);
@@ -37,6 +37,7 @@ export function TicketListPane({
   );
   const isWorkspaceEmpty =
     hasLoaded && tickets.length === 0 && isFilterEmpty(listedView);
+  const isLoading = !hasLoaded && pullError === null;
   const createTicket = (): void => navigation.navigate('TicketEditor');
 
   const filterControls = (
@@ -62,7 +63,7 @@ export function TicketListPane({
       }
       banner={<SyncBanner />}
       fab={
-        isWorkspaceEmpty
+        isWorkspaceEmpty || isLoading
           ? undefined
           : {label: 'New ticket', onPress: createTicket}
       }>

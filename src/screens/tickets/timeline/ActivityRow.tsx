@@ -52,5 +52,5 @@ export function ActivityRow({entry}: {entry: ActivityEntry}): ReactElement {
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', gap: spacing.row},
   body: {flex: 1, gap: spacing.small, paddingTop: 5},
-  sentence: {flex: 1},
+  sentence: {flex: 1, minWidth: 0},
 });

@@ -109,7 +109,7 @@ export function describeActivity(
         icon: 'cash-multiple',
         phrases: [
           ['added', formatMoney(amount, currency)],
-          [`for ${description}`],
+          [`for “${description}”`],
         ],
       };
     }
