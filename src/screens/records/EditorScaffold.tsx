@@ -5,11 +5,14 @@ import type {Action} from '../../components/controls/Action';
 import {ActionButton} from '../../components/controls/ActionButton';
 import {ButtonRow} from '../../components/controls/ButtonRow';
 import {ScreenScaffold} from '../../components/layout/ScreenScaffold';
-import type {ScrollLayout} from '../../components/layout/ScrollBody';
+import type {
+  ScrollBodyProps,
+  ScrollLayout,
+} from '../../components/layout/ScrollBody';
 import type {RecordEditor} from '../../hooks/useRecordEditor';
 import {EditorNotices} from '../sync/EditorNotices';
 
-interface Props<Values> {
+interface Props<Values> extends Pick<ScrollBodyProps, 'scrollRef'> {
   editor: RecordEditor<Values>;
   /** The lower-case name of the record type, such as "asset". */
   noun: string;
@@ -23,6 +26,7 @@ export function EditorScaffold<Values>({
   editor,
   noun,
   layout = 'form',
+  scrollRef,
   secondaryAction,
   children,
 }: Props<Values>): ReactElement {
@@ -32,6 +36,7 @@ export function EditorScaffold<Values>({
         title={`${editor.isNew ? 'New' : 'Edit'} ${noun}`}
         leading="close"
         layout={layout}
+        scrollRef={scrollRef}
         footer={
           <ButtonRow sizing="content">
             {secondaryAction && (
