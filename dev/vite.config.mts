@@ -1,7 +1,8 @@
-import {readFileSync} from 'node:fs';
 import type {ClientRequest} from 'node:http';
 
+import {transformAsync} from '@babel/core';
 import {defineConfig} from 'vite';
+import type {Plugin} from 'vite';
 import {rnw} from 'vite-plugin-rnw';
 
 const SERVER_PATHS =
@@ -13,12 +14,31 @@ const ANIMATION_PACKAGES = /react-native-(reanimated|worklets|gesture-handler)/;
  * Babel is the slowest build step. In a browser, only code that calls the animation
  * packages needs it, to list the shared values that each worklet depends on.
  */
-function selectBabelPlugins(moduleId: string): string[] {
-  const callsAnimationPackage =
-    !moduleId.startsWith('\0') &&
-    !ANIMATION_PACKAGES.test(moduleId) &&
-    ANIMATION_PACKAGES.test(readFileSync(moduleId.replace(/\?.*/, ''), 'utf8'));
-  return callsAnimationPackage ? ['react-native-worklets/plugin'] : [];
+function createWorkletsPlugin(include: RegExp): Plugin {
+  return {
+    name: 'worklets',
+    transform: {
+      filter: {
+        id: {include, exclude: ANIMATION_PACKAGES},
+        code: ANIMATION_PACKAGES,
+      },
+      async handler(code, filename) {
+        const result = await transformAsync(code, {
+          filename,
+          configFile: false,
+          retainLines: true,
+          parserOpts: {plugins: ['jsx']},
+          plugins: [
+            [
+              'react-native-worklets/plugin',
+              {omitNativeOnlyData: true, disableSourceMaps: true},
+            ],
+          ],
+        });
+        return {code: result?.code ?? code, map: null};
+      },
+    },
+  };
 }
 
 /** A browser WebSocket cannot send headers, so the stand-in sends its token in the query. */
@@ -28,7 +48,9 @@ function moveTokenToHeader(request: ClientRequest): void {
 }
 
 export default defineConfig({
-  plugins: [rnw({babel: id => ({plugins: selectBabelPlugins(id)})})],
+  plugins: [rnw(), createWorkletsPlugin(/\.[jt]sx?$/)],
+  // The dev server bundles libraries in a step of its own.
+  optimizeDeps: {rolldownOptions: {plugins: [createWorkletsPlugin(/\.js$/)]}},
   clearScreen: false,
   build: {minify: false, reportCompressedSize: false},
   server: {

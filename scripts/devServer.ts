@@ -49,9 +49,13 @@ export async function startDevServer({
   outputDescriptor,
 }: DevServerOptions): Promise<ChildProcess | null> {
   // `go run` would not forward SIGTERM to the server.
-  await promisify(execFile)('go', ['build', '-o', BUILD_DIRECTORY, './dev'], {
-    cwd: SERVER_DIRECTORY,
-  });
+  await promisify(execFile)(
+    'go',
+    ['build', '-buildvcs=false', '-o', BUILD_DIRECTORY, './dev'],
+    {
+      cwd: SERVER_DIRECTORY,
+    },
+  );
   const server = spawn(
     path.join(BUILD_DIRECTORY, 'dev'),
     [
