@@ -8,6 +8,15 @@ beforeEach(async () => {
   device = await startUploadDevice();
 });
 
+async function closeOnOtherDevice(): Promise<void> {
+  await device.server
+    .createClient(adminUser)
+    .post(`/tickets/${device.ticket.id}/close`, {
+      version: 1,
+      resolution: 'Replaced roller',
+    });
+}
+
 test('moves a finished upload into the download cache', async () => {
   await device.takePhoto();
   await device.setConnected(false);
@@ -127,12 +136,7 @@ test('finishes a confirmed upload offline, after the process ended before its re
 test('keeps a photo that a closed ticket refuses, and uploads it after Reopen', async () => {
   const chunk = device.server.faults.delayRequest(/^PUT /);
   await device.takePhoto();
-  await device.server
-    .createClient(adminUser)
-    .post(`/tickets/${device.ticket.id}/close`, {
-      version: 1,
-      resolution: 'Replaced roller',
-    });
+  await closeOnOtherDevice();
   chunk.release();
   await runPendingWork();
   expect(device.listUploadStates()).toMatchObject([{failure: 'ticket_closed'}]);
@@ -165,6 +169,24 @@ test('sends a queued Close only after the earlier upload is ready', async () => 
   await device.retryAll();
   expect(getStatus()).toBe('closed');
   expect(device.listServerFiles()).toMatchObject([{state: 'ready'}]);
+});
+
+test("Reopen unblocks a queued Close that waits for a photo refused after another member's Close", async () => {
+  const {server, ticket, workspace} = device;
+  await device.setConnected(false);
+  await device.takePhoto();
+  workspace.writes.closeTicket(ticket.id, 'Cleaned the tray');
+  await closeOnOtherDevice();
+  await device.setConnected(true);
+  await device.retryAll();
+
+  workspace.writes.reopenTicket(ticket.id);
+  await device.retryAll();
+
+  expect(server.workspace.getRecord('tickets', ticket.id).files).toHaveLength(
+    1,
+  );
+  expect(server.listRequests(/close$/)).not.toEqual([]);
 });
 
 describe('discarding', () => {

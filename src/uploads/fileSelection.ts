@@ -1,6 +1,6 @@
 import {v4 as generateUuid} from 'uuid';
 
-import {MAX_FILE_COUNT, MAX_FILE_SIZE_BYTES} from '../config/limits';
+import {MAX_FILE_COUNT} from '../config/limits';
 import {truncateFileName} from '../domain/fileNames';
 import {getFileKind, mergeFiles} from '../domain/files';
 import type {FileParent, Upload} from '../domain/files';
@@ -10,6 +10,7 @@ import type {
 } from '../platform/PlatformServices';
 import type {FileParents} from './FileParents';
 import type {LocalCopies} from './localCopies';
+import {selectDocument} from './selectDocument';
 import type {UploadStore} from './uploadStore';
 
 export type FileSource = 'camera' | 'library' | 'documents';
@@ -45,7 +46,7 @@ export function createFileSelector({
   localCopies,
   parents,
 }: FileSelectorOptions): FileSelector {
-  const {documentPicker, fileSystem, imagePicker} = services;
+  const {fileSystem, imagePicker} = services;
   let isPickerOpen = false;
 
   function countFreeSlots(parent: FileParent): number {
@@ -104,15 +105,9 @@ export function createFileSelector({
   }
 
   async function addDocument(parent: FileParent): Promise<SelectionResult> {
-    const selection = await documentPicker.selectDocument(MAX_FILE_SIZE_BYTES);
+    const selection = await selectDocument(services);
     if (selection.status !== 'selected') {
       return selection;
-    }
-    const {path, fileName} = selection.file;
-    const sizeBytes = await fileSystem.getFileSize(path);
-    if (!sizeBytes || sizeBytes > MAX_FILE_SIZE_BYTES) {
-      await fileSystem.deletePath(path);
-      return {status: sizeBytes ? 'tooLarge' : 'empty', fileName};
     }
     await addFile(parent, selection.file, false);
     return {status: 'added'};

@@ -4,7 +4,7 @@ import {buildFileRecord} from '../../../test/factories';
 import {fillField, pressButton} from '../../../test/interactions';
 import {queueDocument, queueImages} from '../../../test/pickers';
 import {restartApp} from '../../../test/renderApp';
-import {renderTicketDetail} from '../../../test/ticketSteps';
+import {renderTicketDetail} from '../../../test/renderTicketDetail';
 
 describe('with the camera denied', () => {
   async function pressDeniedCamera() {

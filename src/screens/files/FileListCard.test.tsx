@@ -3,7 +3,7 @@ import {act, screen, waitFor} from '@testing-library/react-native';
 import {adminUser} from '../../../test/factories';
 import {seedFile} from '../../../test/fakeServer/storedFiles';
 import {pressButton} from '../../../test/interactions';
-import {renderTicketDetail} from '../../../test/ticketSteps';
+import {renderTicketDetail} from '../../../test/renderTicketDetail';
 import type {Ticket} from '../../api/types';
 
 async function renderAttachment(

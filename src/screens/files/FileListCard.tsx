@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 
 import {Card} from '../../components/content/Card';
+import {Typography} from '../../components/content/Typography';
 import {isUpload} from '../../domain/files';
 import {useFiles} from '../../hooks/useFiles';
 import type {FileSelection} from '../../hooks/useFileSelection';
@@ -40,6 +41,11 @@ export function FileListCard({
     <Card
       title={title}
       action={isReadOnly ? undefined : {label: 'Add', ...addAction}}>
+      {files.length === 0 && (
+        <Typography variant="secondary" color="onSurfaceVariant">
+          Nothing has been added yet.
+        </Typography>
+      )}
       {files.map(file =>
         isUpload(file) ? (
           <UploadRow key={file.id} upload={file} menu={menu} />

@@ -3,7 +3,7 @@ import {act, screen, waitFor} from '@testing-library/react-native';
 import {adminUser} from '../../../test/factories';
 import {pressButton} from '../../../test/interactions';
 import {queuePhoto} from '../../../test/pickers';
-import {renderTicketDetail} from '../../../test/ticketSteps';
+import {renderTicketDetail} from '../../../test/renderTicketDetail';
 
 async function startDelayedUpload() {
   const app = await renderTicketDetail();
