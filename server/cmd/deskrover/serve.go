@@ -8,6 +8,7 @@ import (
 	"os"
 	"time"
 
+	"github.com/go-sql-driver/mysql"
 	redislogging "github.com/redis/go-redis/v9/logging"
 	"gorm.io/gorm"
 
@@ -26,6 +27,10 @@ func runServer(ctx context.Context) error {
 	if err != nil {
 		return err
 	}
+	logger := slog.New(slog.NewJSONHandler(os.Stdout, &slog.HandlerOptions{Level: settings.LogLevel}))
+	if err := mysql.SetLogger(slog.NewLogLogger(logger.Handler(), slog.LevelWarn)); err != nil {
+		return err
+	}
 	// go-redis would repeat, as plain text, the errors that its callers log as JSON.
 	redislogging.Disable()
 	return runWithDatabase(ctx, func(db *gorm.DB) error {
@@ -35,7 +40,7 @@ func runServer(ctx context.Context) error {
 		}
 		return app.Serve(ctx, listener, app.ServerOptions{
 			DB:         db,
-			Logger:     slog.New(slog.NewJSONHandler(os.Stdout, &slog.HandlerOptions{Level: settings.LogLevel})),
+			Logger:     logger,
 			Clock:      time.Now,
 			RedisURL:   settings.RedisURL,
 			MailSender: mailSender,

@@ -13,6 +13,7 @@ import (
 	"os"
 	"os/exec"
 	"path/filepath"
+	"slices"
 	"time"
 
 	"github.com/google/uuid"
@@ -87,4 +88,11 @@ func writeSigningKey(path string) (*rsa.PrivateKey, error) {
 	}
 	block := &pem.Block{Type: "RSA PRIVATE KEY", Bytes: x509.MarshalPKCS1PrivateKey(key)}
 	return key, os.WriteFile(path, pem.EncodeToMemory(block), 0o600)
+}
+
+// NewCommand returns a command of the binary that has the deployment's settings.
+func (d *Deployment) NewCommand(ctx context.Context, arguments ...string) *exec.Cmd {
+	command := exec.CommandContext(ctx, d.binaryPath, arguments...)
+	command.Env = slices.Clone(d.environment)
+	return command
 }

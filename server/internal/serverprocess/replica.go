@@ -42,8 +42,8 @@ func (d *Deployment) StartReplica(ctx context.Context, address string) (*Replica
 		return nil, err
 	}
 	defer logFile.Close()
-	command := exec.CommandContext(ctx, d.binaryPath, "serve")
-	command.Env = append([]string{"LISTEN_ADDRESS=" + address}, d.environment...)
+	command := d.NewCommand(ctx, "serve")
+	command.Env = append(command.Env, "LISTEN_ADDRESS="+address)
 	command.Stdout, command.Stderr = logFile, logFile
 	if err := command.Start(); err != nil {
 		return nil, err

@@ -126,10 +126,22 @@ func TestRefusedCompanyUserReturnsToTheAppWithTheReason(t *testing.T) {
 	}
 }
 
+func TestCompanySignInCanBeRetriedAfterAProviderOutage(t *testing.T) {
+	t.Parallel()
+	server := startCompanyServer(t)
+	server.provider.QueueError(&mockoidc.ServerError{Code: http.StatusBadGateway})
+
+	_, page := server.startCompanyLogin(jwt.MapClaims{"email": servertest.GenerateEmail(), "email_verified": true})
+
+	assert.Contains(t, page.Text, "Sign-in isn't available right now.")
+	assert.NotEmpty(t, page.FollowLink("Continue with company account").AppParameters.Get("code"))
+}
+
 func TestProviderErrorReachesTheApp(t *testing.T) {
 	t.Parallel()
 	server := startCompanyServer(t)
-	server.provider.QueueError(&mockoidc.ServerError{Code: http.StatusForbidden})
+	// mockoidc never redirects with an error, so the test stops it at its own page and redirects for it.
+	server.provider.CodeChallengeMethodsSupported = nil
 	_, providerPage := server.startCompanyLogin(nil)
 	query := "?error=access_denied&error_description=Account+disabled&state=" + providerPage.URL.Query().Get("state")
 

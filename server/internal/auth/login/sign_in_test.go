@@ -104,3 +104,13 @@ func TestLoginPageForbidsFramingAndCaching(t *testing.T) {
 	assert.Equal(t, "no-store", header.Get("Cache-Control"))
 	assert.Contains(t, header.Get("Content-Security-Policy"), "frame-ancestors 'none'; form-action 'self' app.deskrover.auth:")
 }
+
+func TestPageAssetsAreServed(t *testing.T) {
+	t.Parallel()
+	server := servertest.StartServer(t)
+	for name, expectedType := range map[string]string{"style.css": "text/css", "logo.svg": "image/svg+xml", "manrope.woff2": "font/woff2"} {
+		response := servertest.NewBrowser(t).OpenURL(server.URL + "/oauth/assets/" + name)
+
+		assert.Contains(t, response.Header.Get("Content-Type"), expectedType)
+	}
+}

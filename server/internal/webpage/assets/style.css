@@ -42,12 +42,18 @@
   }
 }
 
-* { box-sizing: border-box; margin: 0; }
+* {
+  box-sizing: border-box;
+  margin: 0;
+}
 
 body {
   background: var(--background);
   color: var(--on-surface);
-  font: 500 0.9375rem/1.4 Manrope, system-ui, sans-serif;
+  font:
+    500 0.9375rem/1.4 Manrope,
+    system-ui,
+    sans-serif;
   overflow-wrap: anywhere;
 }
 
@@ -81,17 +87,35 @@ main {
   background: var(--surface);
 }
 
-h1 { font-size: 1.25rem; font-weight: 800; line-height: 1.35; }
+h1 {
+  font-size: 1.25rem;
+  font-weight: 800;
+  line-height: 1.35;
+}
 
-h1 + p { margin-top: -10px; color: var(--on-surface-variant); }
+h1 + p {
+  margin-top: -10px;
+  color: var(--on-surface-variant);
+}
 
-strong { color: var(--on-surface); }
+strong {
+  color: var(--on-surface);
+}
 
-form { display: grid; gap: 16px; }
+form {
+  display: grid;
+  gap: 16px;
+}
 
-.field { display: grid; gap: 6px; font-size: 0.8125rem; }
+.field {
+  display: grid;
+  gap: 6px;
+  font-size: 0.8125rem;
+}
 
-label { font-weight: 700; }
+label {
+  font-weight: 700;
+}
 
 input {
   width: 100%;
@@ -106,13 +130,25 @@ input {
   font-size: 1rem;
 }
 
-input:focus { outline: 2px solid var(--primary); outline-offset: -1px; }
+input:focus {
+  outline: 2px solid var(--primary);
+  outline-offset: -1px;
+}
 
-input[aria-invalid='true'] { border-color: var(--error); outline-color: var(--error); }
+input[aria-invalid='true'] {
+  border-color: var(--error);
+  outline-color: var(--error);
+}
 
-.hint { color: var(--on-surface-variant); }
+.hint,
+::placeholder {
+  color: var(--on-surface-variant);
+}
 
-.field-error { color: var(--error); font-weight: 700; }
+.field-error {
+  color: var(--error);
+  font-weight: 700;
+}
 
 .alert {
   padding: 12px 14px;
@@ -121,7 +157,8 @@ input[aria-invalid='true'] { border-color: var(--error); outline-color: var(--er
   color: var(--error);
 }
 
-a, button {
+a,
+button {
   display: grid;
   place-items: center;
   min-height: 48px;
@@ -137,12 +174,26 @@ a, button {
   cursor: pointer;
 }
 
-:is(a, button):active { opacity: 0.7; }
+:is(a, button):active {
+  opacity: 0.7;
+}
 
-:is(a, button):focus-visible { outline: 2px solid var(--primary); outline-offset: 2px; }
+:is(a, button):focus-visible {
+  outline: 2px solid var(--primary);
+  outline-offset: 2px;
+}
 
-.primary { background: var(--primary); color: var(--on-primary); }
+.primary {
+  background: var(--primary);
+  color: var(--on-primary);
+}
 
-.tonal { background: var(--primary-container); }
+.tonal {
+  background: var(--primary-container);
+}
 
-nav { display: grid; gap: 8px; margin-top: -8px; }
+nav {
+  display: grid;
+  gap: 8px;
+  margin-top: -8px;
+}
