@@ -21,7 +21,7 @@ CREATE TABLE IF NOT EXISTS assets (
   updated_by BINARY(36) NOT NULL,
   version INT NOT NULL,
   UNIQUE KEY assets_inventory_key (workspace_id, inventory_key),
-  KEY assets_list (workspace_id, updated_at, id, status, search_text),
+  KEY assets_list (workspace_id, updated_at DESC, id DESC, status, search_text),
   CONSTRAINT assets_workspace FOREIGN KEY (workspace_id) REFERENCES workspaces (id),
   CONSTRAINT assets_type FOREIGN KEY (type_category_id) REFERENCES categories (id),
   CONSTRAINT assets_site FOREIGN KEY (site_id) REFERENCES sites (id),

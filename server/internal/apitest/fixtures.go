@@ -29,7 +29,7 @@ func (c *Client) CreateWorkspace(name string) *Client {
 func (c *Client) AddMember(displayName string, role api.Role) *Client {
 	c.t.Helper()
 	client := c.Server.CreateUser(displayName).WithWorkspace(c.WorkspaceID)
-	writer := changefeed.NewWriter(c.Server.DB, discardPublisher{}, time.Now)
+	writer := changefeed.NewWriter(c.Server.DB, changefeed.DiscardPublisher{}, time.Now)
 	err := changefeed.RunWriteWithoutResult(c.t.Context(), writer, c.GetActor(), func(tx *changefeed.Transaction) error {
 		member := &model.Member{WorkspaceID: c.WorkspaceID, UserID: client.User.ID, Role: role, JoinedAt: tx.Now}
 		tx.MarkChanged(member)

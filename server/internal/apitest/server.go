@@ -21,6 +21,7 @@ import (
 	"deskrover/server/internal/database/databasetest"
 	"deskrover/server/internal/model"
 	"deskrover/server/internal/realtime"
+	"deskrover/server/internal/ticket"
 )
 
 // Server is the API with a fake authenticator, for which a user's ID is their access token.
@@ -42,8 +43,8 @@ func NewServer(t *testing.T, options ...Option) *Server {
 		Clock:              time.Now,
 		Authenticator:      fakeAuthenticator{},
 		Hub:                realtime.NewHub(realtime.HeartbeatInterval),
-		Publisher:          discardPublisher{},
-		AssignmentNotifier: discardNotifier{},
+		Publisher:          changefeed.DiscardPublisher{},
+		AssignmentNotifier: ticket.DiscardNotifier{},
 	}
 	for _, option := range options {
 		option(&dependencies)
@@ -75,14 +76,4 @@ func (fakeAuthenticator) Authenticate(_ context.Context, accessToken string) (mo
 		return model.Principal{}, apperror.New(api.ErrorCodeUnauthenticated, "the access token is not a user ID")
 	}
 	return model.Principal{UserID: userID, ExpiresAt: time.Now().Add(time.Hour)}, nil
-}
-
-type discardPublisher struct{}
-
-func (discardPublisher) PublishRevision(context.Context, uuid.UUID, int64) {}
-
-type discardNotifier struct{}
-
-func (discardNotifier) NotifyAssignment(*changefeed.Transaction, *model.Ticket, model.User) error {
-	return nil
 }

@@ -36,9 +36,9 @@ func TestFirstPullOfANewWorkspaceHasItsSettingsAndOwner(t *testing.T) {
 func TestFeedDeliversEveryKindOfMasterData(t *testing.T) {
 	t.Parallel()
 	client := apitest.NewWorkspaceClient(t)
-	client.CreateRecord("/sites", apitest.Body{"name": "HQ", "code": "HQ"})
-	client.CreateRecord("/contracts", apitest.Body{"title": "Lease-7", "vendor": "Lessor", "contractNo": "7", "startDate": "2026-11-01"})
-	client.CreateRecord("/categories", apitest.Body{"name": "Network", "kind": "ticket"})
+	client.CreateSite("HQ")
+	client.CreateContract("Lease-7")
+	client.CreateCategory("Network", "ticket")
 	client.CreateRecord("/templates", apitest.Body{"name": "Jam", "title": "Printer jam"})
 
 	page := client.PullChanges("")
@@ -65,8 +65,7 @@ func TestPullAfterADisconnectHasAnotherMembersCommentAndDeletion(t *testing.T) {
 	owner := apitest.NewWorkspaceClient(t)
 	admin := owner.AddMember("Network Admin", api.RoleAdmin)
 	ticket := owner.CreateTicket("VPN down")
-	siteID := owner.CreateRecord("/sites", apitest.Body{"name": "HQ", "code": "HQ"})
-	assetID := owner.CreateRecord("/assets", apitest.Body{"name": "Router", "inventoryNo": "INV-001", "siteId": siteID})
+	assetID := owner.CreateAsset(nil).ID
 	cursor := owner.PullChanges("").NextCursor
 
 	admin.CreateRecord("/comments", apitest.Body{"ticketId": ticket.ID, "body": "Cable swapped"})

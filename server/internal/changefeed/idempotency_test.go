@@ -67,7 +67,7 @@ func TestRepeatedCreateDoesNotRestoreADeletedRecord(t *testing.T) {
 func TestRepeatedDeleteSucceeds(t *testing.T) {
 	t.Parallel()
 	client := apitest.NewWorkspaceClient(t)
-	path := "/sites/" + client.CreateRecord("/sites", apitest.Body{"name": "HQ", "code": "HQ"}).String()
+	path := "/sites/" + client.CreateSite("HQ").String()
 	client.WithIdempotencyKey("key").Delete(path)
 
 	apitest.RequireStatus(t, client.WithIdempotencyKey("key").Delete(path), http.StatusNoContent)
@@ -122,4 +122,5 @@ func TestKeyOver128CharactersIsRejected(t *testing.T) {
 	client := apitest.NewWorkspaceClient(t).WithIdempotencyKey(strings.Repeat("k", 129))
 
 	apitest.RequireFieldError(t, client.Post("/tickets", apitest.Body{"title": "VPN down"}), "Idempotency-Key", "max=128")
+	apitest.RequireFieldError(t, client.Patch("", apitest.Body{"name": "North"}), "Idempotency-Key", "max=128")
 }

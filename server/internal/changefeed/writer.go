@@ -36,6 +36,12 @@ type Actor struct {
 	RequestHash []byte
 }
 
+// WithoutIdempotencyKey is for a write that is repeatable by itself, and whose
+// response is not a record that a stored key could return.
+func (a Actor) WithoutIdempotencyKey() Actor {
+	return Actor{WorkspaceID: a.WorkspaceID, UserID: a.UserID}
+}
+
 // LoadFunc reads a record of a workspace, or returns a not_found rejection.
 type LoadFunc[T any] func(db *gorm.DB, workspaceID, id uuid.UUID) (*T, error)
 

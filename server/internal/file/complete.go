@@ -21,7 +21,7 @@ func (s *Service) CompleteFile(ctx context.Context, actor changefeed.Actor, id u
 		return nil, err
 	}
 	var file *model.File
-	err := changefeed.RunWriteWithoutResult(ctx, s.writer, removeIdempotencyKey(actor), func(tx *changefeed.Transaction) (err error) {
+	err := changefeed.RunWriteWithoutResult(ctx, s.writer, actor.WithoutIdempotencyKey(), func(tx *changefeed.Transaction) (err error) {
 		// The upload can have been cancelled and started again since it was verified.
 		file, err = lockFile(tx.DB.Where("verified"), actor, id)
 		if err != nil || file.State == api.FileStateReady {

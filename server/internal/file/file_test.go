@@ -15,11 +15,6 @@ import (
 	"deskrover/server/internal/model"
 )
 
-func createAsset(client *apitest.Client) uuid.UUID {
-	siteID := client.CreateRecord("/sites", apitest.Body{"name": "HQ", "code": "HQ"})
-	return client.CreateRecord("/assets", apitest.Body{"name": "Router", "inventoryNo": "INV-001", "siteId": siteID})
-}
-
 func TestReadyImageReachesTheFeedWithoutANewTicketVersion(t *testing.T) {
 	t.Parallel()
 	fixture := newTicketFixture(t)
@@ -37,7 +32,7 @@ func TestReadyImageReachesTheFeedWithoutANewTicketVersion(t *testing.T) {
 func TestReadyDocumentReachesTheFeedWithItsAsset(t *testing.T) {
 	t.Parallel()
 	client := apitest.NewWorkspaceClient(t)
-	assetID := createAsset(client)
+	assetID := client.CreateAsset(nil).ID
 	cursor := client.PullChanges("").NextCursor
 
 	document := client.UploadFile(apitest.NewFileRequest(assetID, api.FileKindDocument, "invoice.pdf", []byte("%PDF-")), []byte("%PDF-"))

@@ -42,7 +42,7 @@ func TestParallelUploadsStopAtTwentyFilesPerTicket(t *testing.T) {
 func TestAssetTakesThirtyDocuments(t *testing.T) {
 	t.Parallel()
 	client := apitest.NewWorkspaceClient(t)
-	assetID := createAsset(client)
+	assetID := client.CreateAsset(nil).ID
 	postDocument := func() *apitest.Response {
 		return client.Post("/files", apitest.NewFileRequest(assetID, api.FileKindDocument, "invoice.pdf", []byte("%PDF-")))
 	}

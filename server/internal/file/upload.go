@@ -44,7 +44,7 @@ func (s *Service) CreateFile(ctx context.Context, actor changefeed.Actor, reques
 		State:       api.FileStateUploading,
 	}
 	var upload *Upload
-	err := changefeed.RunWriteWithoutResult(ctx, s.writer, removeIdempotencyKey(actor), func(tx *changefeed.Transaction) error {
+	err := changefeed.RunWriteWithoutResult(ctx, s.writer, actor.WithoutIdempotencyKey(), func(tx *changefeed.Transaction) error {
 		knownFile, err := findVisibleFile(tx.DB, actor, file.ID)
 		if apperror.HasCode(err, api.ErrorCodeNotFound) {
 			upload = &Upload{File: file, IsNew: true}
@@ -72,9 +72,21 @@ func (s *Service) PutChunk(ctx context.Context, actor changefeed.Actor, fileID u
 		if file.Verified {
 			return nil
 		}
-		chunk := model.FileChunk{FileID: fileID, ChunkIndex: index, Data: data}
-		return tx.Clauses(clause.OnConflict{UpdateAll: true}).Create(&chunk).Error
+		return upsertChunk(ctx, tx.Statement.ConnPool, model.FileChunk{FileID: fileID, ChunkIndex: index, Data: data})
 	})
+}
+
+// upsertChunk prepares its statement, which sends the data as bytes. An interpolated
+// query would have the driver escape it and MySQL parse it.
+func upsertChunk(ctx context.Context, connection gorm.ConnPool, chunk model.FileChunk) error {
+	statement, err := connection.PrepareContext(ctx,
+		"INSERT INTO file_chunks (file_id, chunk_index, data) VALUES (?, ?, ?) ON DUPLICATE KEY UPDATE data = VALUES(data)")
+	if err != nil {
+		return err
+	}
+	defer statement.Close()
+	_, err = statement.ExecContext(ctx, chunk.FileID, chunk.ChunkIndex, chunk.Data)
+	return err
 }
 
 func insertFile(tx *changefeed.Transaction, file *model.File) error {
@@ -117,10 +129,4 @@ func listChunkIndexes(db *gorm.DB, fileID uuid.UUID) ([]int, error) {
 	var indexes []int
 	err := db.Model(&model.FileChunk{}).Where("file_id = ?", fileID).Order("chunk_index").Pluck("chunk_index", &indexes).Error
 	return indexes, err
-}
-
-// removeIdempotencyKey is for the upload steps: the file ID makes them repeatable,
-// and a stored rejection would outlast a reopened ticket.
-func removeIdempotencyKey(actor changefeed.Actor) changefeed.Actor {
-	return changefeed.Actor{WorkspaceID: actor.WorkspaceID, UserID: actor.UserID}
 }

@@ -3,6 +3,7 @@ package httpapi
 import (
 	"context"
 	"crypto/sha256"
+	"fmt"
 	"strings"
 	"time"
 
@@ -18,6 +19,11 @@ import (
 
 // DefaultRequestsPerMinute leaves room for a first sync that prefetches thousands of thumbnails.
 const DefaultRequestsPerMinute = 12_000
+
+const (
+	idempotencyKeyHeader   = "Idempotency-Key"
+	maxIdempotencyKeyBytes = 128
+)
 
 // Authenticator verifies an access token. It refuses a token with an
 // unauthenticated rejection. Any other error means that it could not decide.
@@ -78,7 +84,11 @@ func (h *handler) requireMembership(c fiber.Ctx) error {
 	if err != nil {
 		return err
 	}
-	actor := changefeed.Actor{WorkspaceID: workspaceID, UserID: member.UserID, IdempotencyKey: c.Get("Idempotency-Key")}
+	actor := changefeed.Actor{WorkspaceID: workspaceID, UserID: member.UserID, IdempotencyKey: c.Get(idempotencyKeyHeader)}
+	// The contract's tag checks this only on the operations that declare the header.
+	if len(actor.IdempotencyKey) > maxIdempotencyKeyBytes {
+		return apperror.NewFieldError(idempotencyKeyHeader, fmt.Sprint("max=", maxIdempotencyKeyBytes))
+	}
 	if actor.IdempotencyKey != "" {
 		actor.RequestHash = hashRequest(c)
 	}

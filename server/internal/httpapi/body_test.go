@@ -1,11 +1,17 @@
 package httpapi_test
 
 import (
+	"errors"
+	"io"
+	"net"
 	"net/http"
 	"strings"
 	"testing"
 
+	"github.com/gofiber/fiber/v3"
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+	"golang.org/x/sync/errgroup"
 
 	"deskrover/server/api"
 	"deskrover/server/internal/apitest"
@@ -62,4 +68,26 @@ func TestUnpairedSurrogateBecomesAReplacementCharacter(t *testing.T) {
 	response := postTicketBody(apitest.NewWorkspaceClient(t), "application/json; charset=utf-8", `{"title":"UPS \ud83d"}`)
 
 	assert.Equal(t, "UPS \uFFFD", apitest.DecodeResponse[api.Ticket](t, response, http.StatusCreated).Title)
+}
+
+// Fiber's in-memory test connection reports this limit as an error, so the test needs a listener.
+func TestBodyOverSixMegabytesIsRejectedBeforeItIsSent(t *testing.T) {
+	t.Parallel()
+	listener, err := net.Listen("tcp", "127.0.0.1:0")
+	require.NoError(t, err)
+	router := apitest.NewServer(t).Router
+	var server errgroup.Group
+	server.Go(func() error { return router.Listener(listener, fiber.ListenConfig{DisableStartupMessage: true}) })
+	t.Cleanup(func() { require.NoError(t, errors.Join(router.Shutdown(), server.Wait())) })
+	connection, err := net.Dial("tcp", listener.Addr().String())
+	require.NoError(t, err)
+	defer connection.Close()
+
+	_, err = io.WriteString(connection, "POST /workspaces HTTP/1.1\r\nHost: localhost\r\nContent-Length: 6291457\r\n\r\n")
+	require.NoError(t, err)
+
+	response, err := io.ReadAll(connection)
+	require.NoError(t, err)
+	assert.Contains(t, string(response), "HTTP/1.1 413")
+	assert.Contains(t, string(response), `"code":"payload_too_large"`)
 }

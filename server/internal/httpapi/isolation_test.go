@@ -52,12 +52,12 @@ func TestTicketCannotReferToAnotherWorkspacesRecord(t *testing.T) {
 	north := apitest.NewWorkspaceClient(t)
 	south := north.CreateWorkspace("South")
 	southTicketPath := "/tickets/" + south.CreateTicket("Mail slow").ID.String()
-	siteID := north.CreateRecord("/sites", apitest.Body{"name": "HQ", "code": "HQ"})
+	siteID := north.CreateSite("HQ")
 
 	for field, id := range map[string]uuid.UUID{
 		"siteId":     siteID,
-		"assetId":    north.CreateRecord("/assets", apitest.Body{"name": "Router", "inventoryNo": "INV-001", "siteId": siteID}),
-		"categoryId": north.CreateRecord("/categories", apitest.Body{"name": "Network", "kind": "ticket"}),
+		"assetId":    north.CreateAsset(nil).ID,
+		"categoryId": north.CreateCategory("Network", "ticket"),
 		"assigneeId": north.AddMember("Network Admin", api.RoleAdmin).User.ID,
 	} {
 		apitest.RequireFieldError(t, south.Post("/tickets", apitest.Body{"title": "VPN down", field: id}), field, "unknown_reference")

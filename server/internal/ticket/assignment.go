@@ -12,6 +12,20 @@ import (
 
 const assigneeField = "assigneeId"
 
+// AssignmentNotifier tells a member that another member assigned them a ticket.
+// It writes through tx, so the notification exists only if the assignment commits.
+type AssignmentNotifier interface {
+	NotifyAssignment(tx *changefeed.Transaction, ticket *model.Ticket, assignee model.User) error
+}
+
+// DiscardNotifier is the AssignmentNotifier of a process that sends no mail.
+type DiscardNotifier struct{}
+
+// NotifyAssignment implements AssignmentNotifier.
+func (DiscardNotifier) NotifyAssignment(*changefeed.Transaction, *model.Ticket, model.User) error {
+	return nil
+}
+
 // UnassignMember clears the assignee of userID's unclosed tickets. Their status stays.
 func UnassignMember(tx *changefeed.Transaction, userID uuid.UUID) error {
 	tickets, err := findUnclosedTickets(tx, "assignee_id", userID)

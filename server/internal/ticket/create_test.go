@@ -107,7 +107,7 @@ func TestCreateTicketRejectsAnAssetCategory(t *testing.T) {
 	t.Parallel()
 	client := apitest.NewWorkspaceClient(t)
 
-	response := client.Post("/tickets", apitest.Body{"title": "VPN down", "categoryId": createCategory(client, "Laptop", "asset")})
+	response := client.Post("/tickets", apitest.Body{"title": "VPN down", "categoryId": client.CreateCategory("Laptop", "asset")})
 
 	apitest.RequireFieldError(t, response, "categoryId", "unknown_reference")
 }

@@ -63,15 +63,15 @@ func TestTicketFilterFollowsTheSharedTable(t *testing.T) {
 }
 
 func createReferencedRecords(client *apitest.Client) map[string]*uuid.UUID {
-	siteID := createSite(client, "HQ")
+	siteID := client.CreateSite("HQ")
 	return map[string]*uuid.UUID{
 		"owner":    &client.User.ID,
 		"admin":    &client.AddMember("Network Admin", api.RoleAdmin).User.ID,
-		"network":  new(createCategory(client, "Network", "ticket")),
-		"printing": new(createCategory(client, "Printing", "ticket")),
+		"network":  new(client.CreateCategory("Network", "ticket")),
+		"printing": new(client.CreateCategory("Printing", "ticket")),
 		"hq":       &siteID,
-		"depot":    new(createSite(client, "Depot")),
-		"router":   new(createAsset(client, "Router", siteID)),
+		"depot":    new(client.CreateSite("Depot")),
+		"router":   new(client.CreateAsset(apitest.Body{"name": "Router"}).ID),
 	}
 }
 

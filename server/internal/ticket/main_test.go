@@ -8,7 +8,6 @@ import (
 	"strings"
 	"testing"
 
-	"github.com/google/uuid"
 	"github.com/stretchr/testify/require"
 
 	"deskrover/server/api"
@@ -44,18 +43,6 @@ func postTransition(t *testing.T, client *apitest.Client, ticket api.Ticket, act
 	t.Helper()
 	response := client.Post(getTicketPath(ticket)+"/"+action, apitest.Body{"version": ticket.Version})
 	return apitest.DecodeResponse[api.Ticket](t, response, http.StatusOK)
-}
-
-func createSite(client *apitest.Client, name string) uuid.UUID {
-	return client.CreateRecord("/sites", apitest.Body{"name": name, "code": name})
-}
-
-func createCategory(client *apitest.Client, name string, kind api.CategoryKind) uuid.UUID {
-	return client.CreateRecord("/categories", apitest.Body{"name": name, "kind": kind})
-}
-
-func createAsset(client *apitest.Client, name string, siteID uuid.UUID) uuid.UUID {
-	return client.CreateRecord("/assets", apitest.Body{"name": name, "inventoryNo": "INV-001", "siteId": siteID})
 }
 
 // formatEvents returns each event as "v2 field_changed title: old > new".

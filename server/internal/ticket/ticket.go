@@ -15,12 +15,6 @@ import (
 	"deskrover/server/internal/optional"
 )
 
-// AssignmentNotifier tells a member that another member assigned them a ticket.
-// It writes through tx, so the notification exists only if the assignment commits.
-type AssignmentNotifier interface {
-	NotifyAssignment(tx *changefeed.Transaction, ticket *model.Ticket, assignee model.User) error
-}
-
 // Service holds the operations on tickets. Each write returns the ticket with its child lists.
 type Service struct {
 	db       *gorm.DB

@@ -13,16 +13,16 @@ import (
 func TestUpdateTicketRecordsEachChangedFieldWithBothValues(t *testing.T) {
 	t.Parallel()
 	client := apitest.NewWorkspaceClient(t)
-	siteID := createSite(client, "HQ")
+	siteID := client.CreateSite("HQ")
 	ticket := client.GetTicket(client.CreateRecord("/tickets", apitest.Body{"title": "VPN slow", "siteId": siteID}))
 
 	updated := patchTicket(t, client, ticket, apitest.Body{
 		"title":       "VPN down",
 		"description": "Since noon",
 		"priority":    "normal",
-		"categoryId":  createCategory(client, "Network", "ticket"),
-		"siteId":      createSite(client, "Depot"),
-		"assetId":     createAsset(client, "Router", siteID),
+		"categoryId":  client.CreateCategory("Network", "ticket"),
+		"siteId":      client.CreateSite("Depot"),
+		"assetId":     client.CreateAsset(apitest.Body{"name": "Router"}).ID,
 	})
 
 	assert.Equal(t, []string{
@@ -39,9 +39,9 @@ func TestUpdateTicketRecordsEachChangedFieldWithBothValues(t *testing.T) {
 func TestUpdateTicketClearsANullFieldAndKeepsAnAbsentOne(t *testing.T) {
 	t.Parallel()
 	client := apitest.NewWorkspaceClient(t)
-	categoryID := createCategory(client, "Network", "ticket")
+	categoryID := client.CreateCategory("Network", "ticket")
 	ticket := client.GetTicket(client.CreateRecord("/tickets", apitest.Body{
-		"title": "VPN down", "description": "Since noon", "siteId": createSite(client, "HQ"), "categoryId": categoryID,
+		"title": "VPN down", "description": "Since noon", "siteId": client.CreateSite("HQ"), "categoryId": categoryID,
 	}))
 
 	patchTicket(t, client, ticket, apitest.Body{"siteId": nil, "description": ""})
