@@ -36,43 +36,49 @@ function buildBundle(platform: string, bundlePath: string): void {
   );
 }
 
-function findForbiddenContent(bundlePath: string): string[] {
-  const bundle = readFileSync(bundlePath, 'utf8');
-  const {sources}: {sources: string[]} = JSON.parse(
-    readFileSync(`${bundlePath}.map`, 'utf8'),
-  );
-  return [
-    ...sources
-      .map(source => path.relative('.', source))
-      .filter(source => FORBIDDEN_SOURCE.test(source)),
-    ...FORBIDDEN_VALUES.filter(value => bundle.includes(value)),
-  ];
-}
-
-/** Returns the size of the bytecode in bytes. */
-function compileBundle(bundlePath: string): number {
+function compileBundle(bundlePath: string): Buffer {
   const bytecodePath = `${bundlePath}.hbc`;
   execFileSync(
     HERMESC_PATH,
     ['-O', '-w', '-emit-binary', '-out', bytecodePath, bundlePath],
     {stdio: 'inherit'},
   );
-  return statSync(bytecodePath).size;
+  return readFileSync(bytecodePath);
+}
+
+function findForbiddenSources(sourceMapPath: string): string[] {
+  const {sources}: {sources: string[]} = JSON.parse(
+    readFileSync(sourceMapPath, 'utf8'),
+  );
+  return sources
+    .map(source => path.relative('.', source))
+    .filter(source => FORBIDDEN_SOURCE.test(source));
+}
+
+/** Hermes stores a string as UTF-16 if any of its characters is not ASCII. */
+function findForbiddenValues(bytecode: Buffer): string[] {
+  return FORBIDDEN_VALUES.filter(
+    value =>
+      bytecode.includes(value) ||
+      bytecode.includes(Buffer.from(value, 'utf16le')),
+  );
 }
 
 mkdirSync(OUTPUT_DIRECTORY, {recursive: true});
 for (const platform of ['android', 'ios']) {
   const bundlePath = path.join(OUTPUT_DIRECTORY, `${platform}.jsbundle`);
   buildBundle(platform, bundlePath);
+  const bytecode = compileBundle(bundlePath);
 
-  const forbiddenContent = findForbiddenContent(bundlePath);
+  const forbiddenContent = [
+    ...findForbiddenSources(`${bundlePath}.map`),
+    ...findForbiddenValues(bytecode),
+  ];
   if (forbiddenContent.length > 0) {
     console.error(
       `${bundlePath} contains development code or logins:\n${forbiddenContent.join('\n')}`,
     );
     process.exit(1);
   }
-  console.log(
-    `${platform}: ${compileBundle(bundlePath)} bytes of Hermes bytecode`,
-  );
+  console.log(`${platform}: ${bytecode.length} bytes of Hermes bytecode`);
 }
