@@ -27,6 +27,7 @@ var (
 	orderlessDateLayouts = []string{
 		"2006 1 2", "20060102",
 		"2 Jan 2006", "2 January 2006", "2 Jan 06", "Jan 2 2006", "January 2 2006",
+		"Monday 2 January 2006", "Monday January 2 2006",
 	}
 	dateLayoutsByOrder = map[api.DateOrder][]string{
 		api.DateOrderDayFirst:   {"2 1 2006", "2 1 06"},

@@ -12,6 +12,7 @@ func TestParseDateReadsSpellingWithoutDateOrder(t *testing.T) {
 	cells := []string{
 		"2025-03-04", "2025/3/4", "2025.03.04", "20250304", "２０２５-０３-０４",
 		"4 Mar 2025", "04-MAR-25", "4. March 2025", "4th March 2025", "March 4, 2025", "Mar 4, 2025, 9:30 PM",
+		"Tuesday, March 4, 2025", "Tuesday, 4 March 2025",
 		"2025-03-04 00:00:00", "2025-03-04T23:30:00-08:00", "2025-03-04T00:30:00.000+13:00",
 	}
 	for _, cell := range cells {

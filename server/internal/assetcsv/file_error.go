@@ -27,7 +27,7 @@ func convertReadError(err error) error {
 		return newRequestError("file", "encoding", err.Error())
 	case errors.Is(err, csvtable.ErrNoRows):
 		return newRequestError("file", "no_rows", err.Error())
-	case errors.Is(err, csvtable.ErrTooManyRows), errors.Is(err, csvtable.ErrTooManyColumns):
+	case errors.Is(err, csvtable.ErrTooManyRows), errors.Is(err, csvtable.ErrTooManyColumns), errors.Is(err, csvtable.ErrLineTooLong):
 		return apperror.New(api.ErrorCodePayloadTooLarge, "%s", err)
 	default:
 		return err

@@ -16,6 +16,8 @@ import (
 const (
 	MaxRowCount    = 20_000
 	MaxColumnCount = 500
+	// MaxLineBytes is checked before parsing, which takes about 90 bytes of memory per cell.
+	MaxLineBytes = 100_000
 )
 
 // Errors of Read, beside *QuoteError.
@@ -23,6 +25,7 @@ var (
 	ErrEncoding       = errors.New("the file is not valid Unicode text: save it as CSV UTF-8")
 	ErrNoRows         = errors.New("the file has no rows below a header")
 	ErrTooManyRows    = fmt.Errorf("the file has more than %d rows", MaxRowCount)
+	ErrLineTooLong    = fmt.Errorf("the file has a line of more than %d bytes", MaxLineBytes)
 	ErrTooManyColumns = fmt.Errorf("the file has more than %d columns", MaxColumnCount)
 )
 
@@ -57,6 +60,11 @@ func Read(content []byte, isKnownColumn func(name string) bool) (Table, error) {
 	text, err := decodeText(content)
 	if err != nil {
 		return Table{}, err
+	}
+	for line := range strings.Lines(text) {
+		if len(line) > MaxLineBytes {
+			return Table{}, ErrLineTooLong
+		}
 	}
 	header := findHeader(text, isKnownColumn)
 	// UTF-16 without a byte order mark is valid UTF-8 in which every second character is NUL.

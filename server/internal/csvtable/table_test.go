@@ -121,6 +121,7 @@ func TestReadRejectsFile(t *testing.T) {
 		"header only":                    {"Tag,Name\n", ErrNoRows},
 		"unclosed quote":                 {"Tag,Name\nA-1,\"Dock\nA-2,Printer\n", &QuoteError{Line: 2}},
 		"20,001 rows":                    {"Tag,Name\n" + strings.Repeat("A-1,Dock\n", 20_001), ErrTooManyRows},
+		"line of 100,001 bytes":          {strings.Repeat(",", 100_001), ErrLineTooLong},
 		"501 columns":                    {strings.Repeat("Tag,", 500) + "Name\nA-1\n", ErrTooManyColumns},
 	}
 	for name, testCase := range cases {
