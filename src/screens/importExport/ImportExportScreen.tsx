@@ -28,7 +28,7 @@ export function ImportExportScreen(): ReactElement {
           resource="assets"
           icon="laptop"
           title="Assets"
-          subtitle="Every field, ready to edit and import again"
+          subtitle="Ready to edit and import again"
         />
         <ExportRow
           resource="tickets"

@@ -8,7 +8,7 @@ import {formatCount} from '../../utils/plural';
 
 const BLOCKED_TEXTS: Record<Exclude<ImportReadiness, 'ready'>, string> = {
   needsInventoryColumn: 'Choose the inventory number’s column first.',
-  needsAnswers: 'Settle what the file leaves open first.',
+  needsAnswers: 'Answer the questions about this file first.',
   hasFaultyRows: 'Correct the file, or skip its faulty rows.',
   hasNoChanges: 'This file has nothing new to import.',
 };

@@ -24,7 +24,7 @@ export function ImportQuestions({
     return null;
   }
   return (
-    <FieldGroup icon="help-circle-outline" title="The file leaves this open">
+    <FieldGroup icon="help-circle-outline" title="Questions about this file">
       {ambiguousDate !== null && (
         <FormSegmentedField
           name="dateOrder"
