@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {StyleSheet, TextInput, View} from 'react-native';
+import {StyleSheet, TextInput, useWindowDimensions, View} from 'react-native';
 
 import {toneTokens} from '../../config/colors';
 import {radii, spacing, TOUCH_TARGET_SIZE} from '../../config/metrics';
@@ -8,10 +8,12 @@ import {inputTextStyle} from '../../config/typography';
 import {Icon} from '../content/Icon';
 import {IconAction} from './IconAction';
 
+const MIN_FULL_PLACEHOLDER_WIDTH = 340;
+
 export interface SearchFieldProps {
   value: string;
   onChangeText: (text: string) => void;
-  /** Also the accessible name. */
+  /** Also the accessible name. Where it could be clipped, the field shows "Search". */
   placeholder: string;
   tone?: 'neutral' | 'header';
 }
@@ -25,6 +27,8 @@ export function SearchField({
   const colors = useThemeColors();
   const {foreground, background} = toneTokens[tone];
   const isOnHeader = tone === 'header';
+  const {width, fontScale} = useWindowDimensions();
+  const isNarrow = width < MIN_FULL_PLACEHOLDER_WIDTH * fontScale;
   return (
     <View style={[styles.field, {backgroundColor: colors[background]}]}>
       <Icon name="magnify" size={22} color={foreground} />
@@ -33,7 +37,7 @@ export function SearchField({
         aria-label={placeholder}
         value={value}
         onChangeText={onChangeText}
-        placeholder={placeholder}
+        placeholder={isNarrow ? 'Search' : placeholder}
         placeholderTextColor={colors[foreground]}
         selectionColor={isOnHeader ? colors.onHeaderVariant : undefined}
         autoCapitalize="none"

@@ -36,5 +36,10 @@ export function MonthCalendar({value, onChange}: Props): ReactElement {
 
 const styles = StyleSheet.create({
   frame: {flexShrink: 1, justifyContent: 'center', height: MONTH_HEIGHT},
-  month: {height: MONTH_HEIGHT},
+  month: {
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: 440,
+    height: MONTH_HEIGHT,
+  },
 });

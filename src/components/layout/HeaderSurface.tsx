@@ -6,15 +6,22 @@ import {useThemeColors} from '../../config/theme';
 import {PaneContext} from './panes';
 import {useScreenInsets} from './useScreenInsets';
 
+interface Props {
+  /** Whether a list pane's header reaches below the detail pane's, which exposes its corner. */
+  isTall?: boolean;
+  children: ReactNode;
+}
+
 /** The blue area behind a header. It extends under the status bar. */
-export function HeaderSurface({children}: {children: ReactNode}): ReactElement {
+export function HeaderSurface({isTall, children}: Props): ReactElement {
   const colors = useThemeColors();
   const pane = useContext(PaneContext);
   const {top, sidePadding} = useScreenInsets();
   return (
     <View
       style={[
-        cornerStyles[pane],
+        pane === 'single' && styles.bothCorners,
+        pane === 'list' && isTall && styles.endCorner,
         sidePadding,
         {
           paddingTop: Math.max(top, spacing.small),
@@ -26,11 +33,10 @@ export function HeaderSurface({children}: {children: ReactNode}): ReactElement {
   );
 }
 
-const cornerStyles = StyleSheet.create({
-  single: {
+const styles = StyleSheet.create({
+  bothCorners: {
     borderBottomStartRadius: radii.header,
     borderBottomEndRadius: radii.header,
   },
-  list: {borderBottomEndRadius: radii.header},
-  detail: {},
+  endCorner: {borderBottomEndRadius: radii.header},
 });

@@ -32,11 +32,11 @@ export function ScreenHeader({
   headerContent,
 }: ScreenHeaderProps): ReactElement {
   const navigation = useNavigation();
-  const leadingButton =
-    useContext(PaneContext) === 'detail' ? undefined : leadingButtons[leading];
+  const isInDetailPane = useContext(PaneContext) === 'detail';
+  const leadingButton = isInDetailPane ? undefined : leadingButtons[leading];
   return (
     <HeaderSurface>
-      <View style={styles.row}>
+      <View style={[styles.row, isInDetailPane && styles.paneRow]}>
         {leadingButton && (
           <IconAction
             {...leadingButton}
@@ -74,6 +74,8 @@ const styles = StyleSheet.create({
     marginBottom: spacing.small,
     paddingHorizontal: 4,
   },
+  // Equals the height of the TabHeader beside it.
+  paneRow: {marginTop: 6, marginBottom: spacing.card},
   title: {flex: 1, minWidth: 0, marginHorizontal: 4},
   indentedTitle: {marginStart: spacing.row},
   content: {paddingHorizontal: spacing.gutter, paddingBottom: spacing.card},

@@ -33,7 +33,7 @@ export function TabHeader({
   filter,
 }: TabHeaderProps): ReactElement {
   return (
-    <HeaderSurface>
+    <HeaderSurface isTall={search !== undefined}>
       <View style={styles.header}>
         <View style={styles.row}>
           <View style={styles.fill}>

@@ -25,12 +25,12 @@ export function TemplateCard({template, action}: Props): ReactElement {
         title={template.name}
         badge={<SyncStatePill recordId={template.id} />}
         subtitle={joinDetails([template.title, category?.name])}
-        trailing={<PriorityMark priority={template.priority} />}
         action={action}
         onPress={() =>
           navigation.navigate('TemplateEditor', {templateId: template.id})
-        }
-      />
+        }>
+        <PriorityMark priority={template.priority} />
+      </ListRow>
     </RowGroup>
   );
 }
