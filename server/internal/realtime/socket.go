@@ -21,6 +21,8 @@ const (
 	writeTimeout         = 5 * time.Second
 	pongTimeout          = time.Minute
 	authorizationTimeout = 5 * time.Second
+	// minRevisionInterval coalesces a burst of writes, since each message makes the client pull.
+	minRevisionInterval = 200 * time.Millisecond
 	// maxIncomingBytes is small, because a client sends nothing but control frames.
 	maxIncomingBytes = 512
 )
@@ -68,6 +70,7 @@ func (hub *Hub) ServeSocket(connection *websocket.Conn, subscription Subscriptio
 			// This replica's own events arrive twice: directly, and through Redis.
 			if revision > socket.sentRevision {
 				err = socket.sendRevision(revision)
+				time.Sleep(minRevisionInterval)
 			}
 		case <-subscriber.accessChanges:
 			err = socket.sendCurrentRevision()
