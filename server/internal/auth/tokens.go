@@ -60,7 +60,7 @@ func (s *Service) Authenticate(ctx context.Context, accessToken string) (model.P
 	if result.RowsAffected == 0 {
 		return model.Principal{}, apperror.New(api.ErrorCodeUnauthenticated, "the session of the access token has ended")
 	}
-	return model.Principal{UserID: session.UserID, SessionID: claims.SessionID, ExpiresAt: claims.ExpiresAt.Time}, nil
+	return model.Principal{UserID: session.UserID, ExpiresAt: claims.ExpiresAt.Time}, nil
 }
 
 func (s *Service) signAccessToken(session *model.Session) (string, error) {

@@ -52,7 +52,7 @@ func (s *Service) verifyContent(ctx context.Context, actor changefeed.Actor, id 
 			return err
 		}
 		hash := sha256.New()
-		if err := copyChunks(tx, id, hash); err != nil {
+		if err := copyChunks(tx, file, hash); err != nil {
 			return err
 		}
 		if checksum := hex.EncodeToString(hash.Sum(nil)); checksum != file.SHA256 {

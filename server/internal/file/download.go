@@ -1,7 +1,7 @@
 package file
 
 import (
-	"bytes"
+	"cmp"
 	"context"
 	"database/sql"
 	"io"
@@ -15,31 +15,27 @@ import (
 	"deskrover/server/internal/model"
 )
 
-// ReadContent returns a ready file and its bytes.
-func (s *Service) ReadContent(ctx context.Context, workspaceID, id uuid.UUID) (*model.File, []byte, error) {
-	db := s.db.WithContext(ctx)
-	file, err := database.FindRecord[model.File](db.Where("state = ?", api.FileStateReady), workspaceID, id)
-	if err != nil {
-		return nil, nil, err
-	}
-	content := bytes.NewBuffer(make([]byte, 0, file.SizeBytes))
-	if err := copyChunks(db, id, content); err != nil {
-		return nil, nil, err
-	}
-	if content.Len() != file.SizeBytes {
-		return nil, nil, apperror.New(api.ErrorCodeNotFound, "file %s was deleted during the request", id)
-	}
-	return file, content.Bytes(), nil
+// GetReadyFile returns a file whose upload is complete.
+func (s *Service) GetReadyFile(ctx context.Context, workspaceID, id uuid.UUID) (*model.File, error) {
+	return database.FindRecord[model.File](s.db.WithContext(ctx).Where("state = ?", api.FileStateReady), workspaceID, id)
 }
 
-// copyChunks writes a file's chunks to destination, with one chunk in memory at a time.
-func copyChunks(db *gorm.DB, fileID uuid.UUID, destination io.Writer) error {
-	rows, err := db.Model(&model.FileChunk{}).Select("data").Where("file_id = ?", fileID).Order("chunk_index").Rows()
+// CopyContent writes the bytes of a ready file to destination.
+func (s *Service) CopyContent(ctx context.Context, file *model.File, destination io.Writer) error {
+	return copyChunks(s.db.WithContext(ctx), file, destination)
+}
+
+// copyChunks holds one chunk in memory at a time.
+func copyChunks(db *gorm.DB, file *model.File, destination io.Writer) error {
+	rows, err := db.Model(&model.FileChunk{}).Select("data").Where("file_id = ?", file.ID).Order("chunk_index").Rows()
 	if err != nil {
 		return err
 	}
 	defer rows.Close()
-	for rows.Next() {
+	for range file.ChunkCount {
+		if !rows.Next() {
+			return cmp.Or[error](rows.Err(), apperror.New(api.ErrorCodeNotFound, "file %s was deleted during the request", file.ID))
+		}
 		var data sql.RawBytes
 		if err := rows.Scan(&data); err != nil {
 			return err
@@ -48,5 +44,5 @@ func copyChunks(db *gorm.DB, fileID uuid.UUID, destination io.Writer) error {
 			return err
 		}
 	}
-	return rows.Err()
+	return nil
 }

@@ -48,11 +48,15 @@ func (s *Service) createThumbnail(ctx context.Context, workspaceID, fileID uuid.
 	}
 	defer s.decoderSemaphore.Release(1)
 
-	_, content, err := s.ReadContent(ctx, workspaceID, fileID)
+	file, err := s.GetReadyFile(ctx, workspaceID, fileID)
 	if err != nil {
 		return nil, err
 	}
-	data, err := renderThumbnail(content)
+	var content bytes.Buffer
+	if err := s.CopyContent(ctx, file, &content); err != nil {
+		return nil, err
+	}
+	data, err := renderThumbnail(content.Bytes())
 	if err != nil {
 		return nil, err
 	}

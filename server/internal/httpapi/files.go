@@ -10,6 +10,7 @@ import (
 
 	"deskrover/server/api"
 	"deskrover/server/internal/file"
+	"deskrover/server/internal/model"
 )
 
 func (h *handler) CreateFile(ctx context.Context, request api.CreateFileRequestObject) (api.CreateFileResponseObject, error) {
@@ -40,16 +41,8 @@ func (h *handler) DeleteFile(ctx context.Context, request api.DeleteFileRequestO
 }
 
 func (h *handler) GetFileContent(ctx context.Context, request api.GetFileContentRequestObject) (api.GetFileContentResponseObject, error) {
-	record, content, err := h.Files.ReadContent(ctx, request.WorkspaceID, request.FileID)
-	if err != nil {
-		return nil, err
-	}
-	return api.GetFileContent200AsteriskResponse{
-		Body:          bytes.NewReader(content),
-		Headers:       api.GetFileContent200ResponseHeaders{ContentDisposition: formatContentDisposition(record.FileName)},
-		ContentType:   sanitizeMediaType(record.MimeType),
-		ContentLength: int64(len(content)),
-	}, nil
+	record, err := h.Files.GetReadyFile(ctx, request.WorkspaceID, request.FileID)
+	return fileContentResponse{h.Files, record}, err
 }
 
 func (h *handler) GetFileThumbnail(ctx context.Context, request api.GetFileThumbnailRequestObject) (api.GetFileThumbnailResponseObject, error) {
@@ -60,9 +53,21 @@ func (h *handler) GetFileThumbnail(ctx context.Context, request api.GetFileThumb
 	return api.GetFileThumbnail200ImageJpegResponse{Body: bytes.NewReader(thumbnail), ContentLength: int64(len(thumbnail))}, nil
 }
 
-// formatContentDisposition always says attachment, so that a browser never renders an upload on the login's origin.
-func formatContentDisposition(fileName string) string {
-	return mime.FormatMediaType("attachment", map[string]string{"filename": fileName})
+// fileContentResponse writes the chunks straight into Fiber's buffer. The generated
+// response takes a reader, which would hold a second copy of the file.
+type fileContentResponse struct {
+	files  *file.Service
+	record *model.File
+}
+
+func (r fileContentResponse) VisitGetFileContentResponse(c fiber.Ctx) error {
+	if err := r.files.CopyContent(c.Context(), r.record, c); err != nil {
+		return err
+	}
+	c.Set(fiber.HeaderContentType, sanitizeMediaType(r.record.MimeType))
+	// As an attachment, an upload is never rendered on the origin of the login pages.
+	c.Set(fiber.HeaderContentDisposition, mime.FormatMediaType("attachment", map[string]string{"filename": r.record.FileName}))
+	return nil
 }
 
 // sanitizeMediaType makes a client's mimeType safe for the Content-Type header.

@@ -19,7 +19,6 @@ type User struct {
 // Principal is the identity that an access token proves, until ExpiresAt.
 type Principal struct {
 	UserID    uuid.UUID
-	SessionID uuid.UUID
 	ExpiresAt time.Time
 }
 

@@ -28,12 +28,8 @@ func (s *Service) ListTickets(ctx context.Context, workspaceID uuid.UUID, params
 		return nil, err
 	}
 	db := s.db.WithContext(ctx)
-
-	// The subquery finds the IDs in the tickets_list index, so only the page's rows are read.
-	pageIDs := pageRequest.LimitQuery(filterTickets(db, workspaceID, params)).Select("id AS page_id")
 	var tickets []model.Ticket
-	err = db.Omit("description", "resolution", "search_text").
-		Joins("JOIN (?) AS page ON page_id = id", pageIDs).Order("updated_at DESC, id DESC").Find(&tickets).Error
+	err = pageRequest.LimitQuery(filterTickets(db, workspaceID, params)).Omit("description", "resolution", "search_text").Find(&tickets).Error
 	if err != nil {
 		return nil, err
 	}
