@@ -25,9 +25,12 @@ export function createTextField(
     .superRefine((text, context) => {
       const length = countCodePoints(text);
       if (length < min) {
-        context.addIssue(tooShortMessage);
+        context.addIssue({code: 'custom', message: tooShortMessage});
       } else if (length > max) {
-        context.addIssue(`Use at most ${max} characters. This has ${length}.`);
+        context.addIssue({
+          code: 'custom',
+          message: `Use at most ${max} characters. This has ${length}.`,
+        });
       }
     });
 }

@@ -11,3 +11,10 @@ export const PRIORITY_LABELS: Record<Priority, string> = {
   high: 'High',
   critical: 'Critical',
 };
+
+/** `High, Critical`, in ascending order. */
+export function formatPriorities(priorities: readonly Priority[]): string {
+  return PRIORITIES.filter(priority => priorities.includes(priority))
+    .map(priority => PRIORITY_LABELS[priority])
+    .join(', ');
+}

@@ -3,6 +3,9 @@ import type {z} from 'zod';
 /** The message to show beside each invalid field, by field name. */
 export type FieldMessages = Record<string, string>;
 
+export const DATE_ORDER_MESSAGE =
+  'The end date cannot be before the start date.';
+
 /** Returns the first message of each invalid field, as Formik's `validate` expects. */
 export function validateForm(
   schema: z.ZodType,
@@ -25,7 +28,7 @@ function describeRule(rule: string): string {
     case 'unknown_reference':
       return 'This is no longer available. Choose another.';
     case 'before_start':
-      return 'The end date cannot be before the start date.';
+      return DATE_ORDER_MESSAGE;
     default:
       return 'This value was not accepted. Check it and try again.';
   }

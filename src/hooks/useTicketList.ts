@@ -11,28 +11,28 @@ import type {ListedTicket} from '../domain/ticketKeys';
 import {sortTickets} from '../domain/ticketSort';
 import type {TicketSortOrder} from '../domain/ticketSort';
 import {useClosedTickets} from './queries/useClosedTickets';
-import type {Paging} from './queries/useClosedTickets';
+import type {ClosedTickets, PageParams} from './queries/useClosedTickets';
 import {useRecords} from './useRecords';
 import {useWorkspaceRuntime} from './useRuntime';
 import {useSyncStatus} from './useSyncStatus';
 
-export interface TicketList {
+interface TicketList extends ClosedTickets {
   tickets: ListedTicket[];
   /** The loaded tickets that meet every criterion but the status. */
   statusCounts: Record<TicketStatus, number>;
-  /** Concerns the closed tickets that are too old for the cache. */
-  paging: Paging;
 }
 
 /** Returns the cached matches merged with the server's closed ones. Memoize `filter`. */
 export function useTicketList(
   filter: TicketFilter,
-  sortOrder?: TicketSortOrder,
+  sortOrder: TicketSortOrder,
+  pageParams?: PageParams,
 ): TicketList {
   const {records} = useWorkspaceRuntime();
   const {hasLoaded} = useSyncStatus();
   const cachedTickets = useRecords('tickets');
-  const {tickets: closedTickets, paging} = useClosedTickets(filter);
+  const {closedMatches, paging} = useClosedTickets(filter, pageParams);
+  const closedTickets = closedMatches.tickets;
 
   // Sorting comes first, so that a search keystroke only filters.
   const sortedTickets = useMemo(() => {
@@ -52,5 +52,5 @@ export function useTicketList(
     };
   }, [sortedTickets, filter]);
 
-  return {...matches, paging};
+  return {...matches, closedMatches, paging};
 }

@@ -16,6 +16,8 @@ import {SiteListScreen} from '../screens/masterData/sites/SiteListScreen';
 import {TemplateEditorScreen} from '../screens/masterData/templates/TemplateEditorScreen';
 import {TemplateListScreen} from '../screens/masterData/templates/TemplateListScreen';
 import {MembersScreen} from '../screens/members/MembersScreen';
+import {QueryEditorScreen} from '../screens/queries/QueryEditorScreen';
+import {QueryResultsScreen} from '../screens/queries/QueryResultsScreen';
 import {SettingsScreen} from '../screens/settings/SettingsScreen';
 import {PendingChangesScreen} from '../screens/sync/PendingChangesScreen';
 import {TicketDetailScreen} from '../screens/tickets/detail/TicketDetailScreen';
@@ -33,6 +35,8 @@ export function WorkspaceNavigator(): ReactElement {
       <Stack.Screen name="Home" component={HomeTabs} />
       <Stack.Screen name="TicketDetail" component={TicketDetailScreen} />
       <Stack.Screen name="TicketEditor" component={TicketEditorScreen} />
+      <Stack.Screen name="QueryEditor" component={QueryEditorScreen} />
+      <Stack.Screen name="QueryResults" component={QueryResultsScreen} />
       <Stack.Screen name="ImageViewer" component={ImageViewerScreen} />
       <Stack.Screen name="PdfViewer" component={PdfViewerScreen} />
       <Stack.Screen name="PendingChanges" component={PendingChangesScreen} />

@@ -2,9 +2,9 @@ import {keepPreviousData, useInfiniteQuery} from '@tanstack/react-query';
 import {useMemo} from 'react';
 
 import {listTickets} from '../../api/tickets';
-import type {TicketSummary} from '../../api/types';
+import type {ClosedMatches} from '../../domain/matchCount';
 import {toTicketListParams} from '../../domain/ticketFilter';
-import type {TicketFilter} from '../../domain/ticketFilter';
+import type {TicketFilter, TicketListParams} from '../../domain/ticketFilter';
 import {useConnectivity} from '../useConnectivity';
 import {useDebouncedValue} from '../useDebouncedValue';
 import {useWorkspaceRuntime} from '../useRuntime';
@@ -21,18 +21,26 @@ export interface Paging {
   loadMore: () => void;
 }
 
-interface ClosedTickets {
+export type PageParams = Pick<TicketListParams, 'limit' | 'includeTotal'>;
+
+export interface ClosedTickets {
   /** While `paging.status` is `loading`, these can be the matches of the previous filter. */
-  tickets: TicketSummary[];
+  closedMatches: ClosedMatches;
   paging: Paging;
 }
 
 /** Pages through the closed tickets that match `filter` on the server. */
-export function useClosedTickets(filter: TicketFilter): ClosedTickets {
+export function useClosedTickets(
+  filter: TicketFilter,
+  pageParams?: PageParams,
+): ClosedTickets {
   const {client, records, workspaceId} = useWorkspaceRuntime();
   const {isOnline} = useConnectivity();
   const text = useDebouncedValue(filter.text, SEARCH_DEBOUNCE_MS);
-  const params = toTicketListParams({...filter, text, statuses: ['closed']});
+  const params = {
+    ...toTicketListParams({...filter, text, statuses: ['closed']}),
+    ...pageParams,
+  };
   const includesClosed =
     filter.statuses.length === 0 || filter.statuses.includes('closed');
 
@@ -49,10 +57,12 @@ export function useClosedTickets(filter: TicketFilter): ClosedTickets {
     () => query.data?.pages.flatMap(page => page.items) ?? [],
     [query.data],
   );
+  const isCurrent =
+    query.isSuccess && !query.isPlaceholderData && text === filter.text;
+  const totalCount =
+    includesClosed && isCurrent ? query.data.pages[0]?.totalCount : undefined;
 
   function getStatus(): PagingStatus {
-    const isCurrent =
-      query.isSuccess && !query.isPlaceholderData && text === filter.text;
     if (!includesClosed || (isCurrent && !query.hasNextPage)) {
       return 'complete';
     }
@@ -82,5 +92,8 @@ export function useClosedTickets(filter: TicketFilter): ClosedTickets {
     void (query.hasNextPage ? fetchUncachedPage() : query.refetch());
   }
 
-  return {tickets, paging: {status: getStatus(), loadMore}};
+  return {
+    closedMatches: {tickets, totalCount},
+    paging: {status: getStatus(), loadMore},
+  };
 }

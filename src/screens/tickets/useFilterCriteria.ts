@@ -1,26 +1,33 @@
 import {getRecordName} from '../../domain/records';
 import type {ListedRecord} from '../../domain/records';
 import type {TicketFilter} from '../../domain/ticketFilter';
-import {PRIORITY_LABELS} from '../../domain/ticketPriority';
+import {formatPriorities} from '../../domain/ticketPriority';
 import {useRecord} from '../../hooks/useRecords';
 import {formatDateRange} from '../../utils/dates';
 
-export interface FilterCriterion {
+interface FilterCriterion {
   name: 'priority' | 'assignee' | 'site' | 'category' | 'asset' | 'created';
   label: string;
+  /** The criterion refers to a deleted record or a removed member. */
+  isMissing?: boolean;
   /** The change to the filter that removes this criterion. */
   removalPatch: Partial<TicketFilter>;
 }
 
-function getReferenceLabel(
+function describeReference(
   recordId: string | null,
   record: ListedRecord | undefined,
   missingLabel: string,
-): string {
+): Pick<FilterCriterion, 'label' | 'isMissing'> {
   if (recordId === null) {
-    return '';
+    return {label: ''};
   }
-  return record ? getRecordName(record) : missingLabel;
+  if (!record) {
+    return {label: missingLabel, isMissing: true};
+  }
+  return 'removedAt' in record && record.removedAt !== null
+    ? {label: `${record.displayName} (former member)`, isMissing: true}
+    : {label: getRecordName(record)};
 }
 
 /** Names the criteria that `filter` sets, apart from `text`, `statuses` and `unassigned`. */
@@ -34,27 +41,27 @@ export function useFilterCriteria(filter: TicketFilter): FilterCriterion[] {
   const criteria: FilterCriterion[] = [
     {
       name: 'priority',
-      label: priorities.map(priority => PRIORITY_LABELS[priority]).join(', '),
+      label: formatPriorities(priorities),
       removalPatch: {priorities: []},
     },
     {
       name: 'assignee',
-      label: getReferenceLabel(assigneeId, assignee, 'Former member'),
+      ...describeReference(assigneeId, assignee, 'Former member'),
       removalPatch: {assigneeId: null},
     },
     {
       name: 'site',
-      label: getReferenceLabel(siteId, site, 'Deleted site'),
+      ...describeReference(siteId, site, 'Deleted site'),
       removalPatch: {siteId: null},
     },
     {
       name: 'category',
-      label: getReferenceLabel(categoryId, category, 'Deleted category'),
+      ...describeReference(categoryId, category, 'Deleted category'),
       removalPatch: {categoryId: null},
     },
     {
       name: 'asset',
-      label: getReferenceLabel(assetId, asset, 'Deleted asset'),
+      ...describeReference(assetId, asset, 'Deleted asset'),
       removalPatch: {assetId: null},
     },
     {

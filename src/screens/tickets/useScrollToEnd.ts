@@ -3,7 +3,7 @@ import type {RefObject} from 'react';
 import type {KeyboardAwareScrollViewRef} from 'react-native-keyboard-controller';
 import {useReducedMotion} from 'react-native-reanimated';
 
-interface EndScroller {
+export interface EndScroller {
   scrollRef: RefObject<KeyboardAwareScrollViewRef | null>;
   /** Waits one frame, so that content added by the same event is laid out first. */
   scrollToEnd: () => void;

@@ -14,6 +14,7 @@ import {EditorScaffold} from '../../records/EditorScaffold';
 import {formatTicketHeading} from '../ticketText';
 import {TemplateChips} from './TemplateChips';
 import {TicketFields} from './TicketFields';
+import {useScrollToNewImage} from './useScrollToNewImage';
 
 interface Props {
   /** Absent for a new ticket. */
@@ -39,19 +40,23 @@ export function TicketEditor({
     parentType: 'ticket',
     parentId: editor.recordId,
   });
+  const scrollRef = useScrollToNewImage(selection.parent);
 
   return (
     <>
       <EditorScaffold
         editor={editor}
+        scrollRef={scrollRef}
         noun={ticket ? formatTicketHeading('ticket', ticket) : 'ticket'}
         secondaryAction={{
           icon: 'camera-plus-outline',
           label: 'Add image',
           onPress: selection.openImageSheet,
         }}>
-        {editor.isNew && <TemplateChips key={editor.recordId} />}
-        <TicketFields />
+        {editor.isNew && !editor.hasRestoredDraft && (
+          <TemplateChips key={editor.recordId} />
+        )}
+        <TicketFields ticketId={editor.recordId} />
         <EditorImages selection={selection} />
       </EditorScaffold>
       <AddFileSheet selection={selection} />

@@ -12,10 +12,11 @@ import {AssetPicker} from '../../pickers/AssetPicker';
 import {AssigneePicker} from '../../pickers/AssigneePicker';
 import {CategoryPicker} from '../../pickers/CategoryPicker';
 import {SitePicker} from '../../pickers/SitePicker';
+import {TitleField} from './TitleField';
 
 const PRIORITY_OPTIONS = createOptions(PRIORITY_LABELS);
 
-export function TicketFields(): ReactElement {
+export function TicketFields({ticketId}: {ticketId: string}): ReactElement {
   const {values, setFieldValue} = useFormikContext<TicketFormValues>();
 
   function fillEmptySite(asset: Asset): void {
@@ -26,11 +27,7 @@ export function TicketFields(): ReactElement {
 
   return (
     <>
-      <FormTextField
-        name="title"
-        label="Title"
-        placeholder="What is the problem?"
-      />
+      <TitleField ticketId={ticketId} />
       <FormTextField
         multiline
         name="description"

@@ -4,6 +4,7 @@ import {ListFilterSheet} from '../../../components/sheets/ListFilterSheet';
 import {useSheet} from '../../../components/sheets/useSheet';
 import {DEFAULT_TICKET_LIST_VIEW} from '../../../hooks/useTicketListView';
 import type {TicketListViewState} from '../../../hooks/useTicketListView';
+import {useWorkspaceNavigation} from '../../../navigation/useWorkspaceNavigation';
 import {WorkspaceHeader} from '../../workspaces/WorkspaceHeader';
 import {useFilterSections} from './useFilterSections';
 
@@ -16,6 +17,7 @@ export function TicketListHeader({
   updateView,
   isSearchable,
 }: Props): ReactElement {
+  const navigation = useWorkspaceNavigation();
   const filterSheet = useSheet();
   const sections = useFilterSections();
   const activeCount = sections.filter(({isActive}) => isActive(view)).length;
@@ -44,6 +46,10 @@ export function TicketListHeader({
         value={view}
         clearedValue={clearedView}
         onApply={updateView}
+        extraAction={{
+          label: 'Save as query',
+          onPress: filter => navigation.navigate('QueryEditor', {filter}),
+        }}
       />
     </>
   );

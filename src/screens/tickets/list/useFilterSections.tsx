@@ -13,11 +13,10 @@ import {
   useSiteOptions,
 } from '../../pickers/recordOptions';
 import type {RecordOption} from '../../pickers/recordOptions';
+import {createAssigneeChoice} from '../assigneeChoice';
 import {CreatedPane} from './CreatedPane';
 
 type TicketFilterSection = FilterSection<TicketListView>;
-
-const UNASSIGNED_VALUE = 'unassigned';
 
 const prioritySection: TicketFilterSection = {
   title: 'Priority',
@@ -56,15 +55,7 @@ function createAssigneeSection(options: RecordOption[]): TicketFilterSection {
     title: 'Assignee',
     isActive: view => view.assigneeId !== null || view.unassigned,
     renderPane: (view, updateView) => (
-      <SingleChoiceList
-        emptyLabel="Anyone"
-        options={[{value: UNASSIGNED_VALUE, label: 'Unassigned'}, ...options]}
-        value={view.unassigned ? UNASSIGNED_VALUE : view.assigneeId}
-        onChange={value => {
-          const unassigned = value === UNASSIGNED_VALUE;
-          updateView({unassigned, assigneeId: unassigned ? null : value});
-        }}
-      />
+      <SingleChoiceList {...createAssigneeChoice(view, options, updateView)} />
     ),
   };
 }
