@@ -7,3 +7,19 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
+
+// React Native's Jest environment leaves timers running after a test file. The
+// timer of a closing sheet would then import a module and crash the process.
+const startedTimers: ReturnType<typeof setTimeout>[] = [];
+globalThis.setTimeout = new Proxy(setTimeout, {
+  apply(startTimer, _thisValue, timerArguments) {
+    const timer = Reflect.apply(startTimer, undefined, timerArguments);
+    startedTimers.push(timer);
+    return timer;
+  },
+});
+
+afterAll(() => {
+  jest.useRealTimers();
+  startedTimers.forEach(timer => clearTimeout(timer));
+});
