@@ -12,6 +12,7 @@ import {
   createTextField,
 } from './fields';
 import {ticketFormSchema} from './ticketForms';
+import {DATE_ORDER_MESSAGE} from './validation';
 
 const nameField = createTextField(TEXT_LIMITS.ShortText, 'Enter a name.');
 
@@ -43,7 +44,7 @@ export const contractFormSchema = z
   })
   .refine(({startDate, endDate}) => endDate === null || endDate >= startDate, {
     path: ['endDate'],
-    message: 'The end date cannot be before the start date.',
+    message: DATE_ORDER_MESSAGE,
   });
 
 export function getContractFormValues(

@@ -52,5 +52,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     columnGap: spacing.row,
   },
-  title: {flexGrow: 1, flexShrink: 1, minWidth: 0},
+  title: {flexGrow: 1, flexShrink: 1},
 });

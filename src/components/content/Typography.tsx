@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {Text, type TextProps} from 'react-native';
+import {StyleSheet, Text, type TextProps} from 'react-native';
 
 import type {ColorToken} from '../../config/colors';
 import {useThemeColors} from '../../config/theme';
@@ -20,7 +20,12 @@ export function Typography({
   return (
     <Text
       {...textProps}
-      style={[textStyles[variant], {color: colors[color]}, style]}
+      style={[styles.text, textStyles[variant], {color: colors[color]}, style]}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  // Lets a text in a row shrink below the width of its longest word.
+  text: {minWidth: 0},
+});

@@ -76,7 +76,7 @@ const styles = StyleSheet.create({
   },
   // Equals the height of the TabHeader beside it.
   paneRow: {marginTop: 6, marginBottom: spacing.card},
-  title: {flex: 1, minWidth: 0, marginHorizontal: 4},
+  title: {flex: 1, marginHorizontal: 4},
   indentedTitle: {marginStart: spacing.row},
   content: {paddingHorizontal: spacing.gutter, paddingBottom: spacing.card},
 });

@@ -12,6 +12,9 @@ import type {
 import type {RecordEditor} from '../../hooks/useRecordEditor';
 import {EditorNotices} from '../sync/EditorNotices';
 
+/** The longest label that fits half of the footer on a narrow phone. */
+const MAX_SHORT_LABEL_LENGTH = 12;
+
 interface Props<Values> extends Pick<ScrollBodyProps, 'scrollRef'> {
   editor: RecordEditor<Values>;
   /** The lower-case name of the record type, such as "asset". */
@@ -30,6 +33,8 @@ export function EditorScaffold<Values>({
   secondaryAction,
   children,
 }: Props<Values>): ReactElement {
+  const hasLongLabel =
+    (secondaryAction?.label.length ?? 0) > MAX_SHORT_LABEL_LENGTH;
   return (
     <FormikProvider value={editor.formik}>
       <ScreenScaffold
@@ -38,7 +43,7 @@ export function EditorScaffold<Values>({
         layout={layout}
         scrollRef={scrollRef}
         footer={
-          <ButtonRow sizing="content">
+          <ButtonRow sizing={hasLongLabel ? 'content' : 'equal'}>
             {secondaryAction && (
               <ActionButton
                 {...secondaryAction}

@@ -12,7 +12,7 @@ import {
 interface Options {
   resource: DeletableResource;
   record: ListedRecord<DeletableResource>;
-  onInUse: (blockingTickets: ListedTicket[]) => void;
+  onInUse?: (blockingTickets: ListedTicket[]) => void;
   onDeleted?: () => void;
 }
 
@@ -43,7 +43,7 @@ export function useDeleteFlow({
         showSnackbar(`${name} deleted`);
         return onDeleted?.();
       case 'inUse':
-        return onInUse(outcome.blockingTickets);
+        return onInUse?.(outcome.blockingTickets);
       case 'failed':
         return showSnackbar(outcome.message);
     }

@@ -18,11 +18,7 @@ export function DeviceFields({
 }): ReactElement {
   return (
     <FieldGroup icon="laptop" title="Device">
-      <FormTextField
-        name="name"
-        label="Name"
-        placeholder="Such as Reception laptop"
-      />
+      <FormTextField name="name" label="Name" placeholder="Such as Laptop 5" />
       <FormTextField
         ref={inventoryNoRef}
         name="inventoryNo"
