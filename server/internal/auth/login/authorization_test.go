@@ -103,7 +103,7 @@ func TestExchangeRefusesMismatchedOrLateRequest(t *testing.T) {
 
 			_, err := login.ExchangeCode(redirect)
 
-			requireTokenError(t, err, "invalid_grant")
+			requireInvalidGrant(t, err)
 		})
 	}
 }
@@ -117,7 +117,7 @@ func TestReusedCodeIsRefusedAndEndsItsSession(t *testing.T) {
 
 	_, err := login.ExchangeCode(redirect)
 
-	requireTokenError(t, err, "invalid_grant")
+	requireInvalidGrant(t, err)
 	requireSessionEnded(t, server, token)
 }
 

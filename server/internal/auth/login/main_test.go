@@ -24,12 +24,12 @@ func allowExampleDomain(options *app.ServerOptions) {
 	options.Auth.SignUpEmailDomains = []string{"example.test"}
 }
 
-func requireTokenError(t *testing.T, err error, expectedCode string) {
+func requireInvalidGrant(t *testing.T, err error) {
 	t.Helper()
 	var retrieveError *oauth2.RetrieveError
 	require.ErrorAs(t, err, &retrieveError)
 	require.Equal(t, http.StatusBadRequest, retrieveError.Response.StatusCode)
-	require.Equal(t, expectedCode, retrieveError.ErrorCode)
+	require.Equal(t, "invalid_grant", retrieveError.ErrorCode)
 }
 
 func requireUnauthenticated(t *testing.T, server *servertest.Server, accessToken string) {
@@ -42,7 +42,7 @@ func requireSessionEnded(t *testing.T, server *servertest.Server, token *oauth2.
 	t.Helper()
 	requireUnauthenticated(t, server, token.AccessToken)
 	_, err := server.RefreshTokens(token)
-	requireTokenError(t, err, "invalid_grant")
+	requireInvalidGrant(t, err)
 }
 
 func requireRefresh(t *testing.T, server *servertest.Server, token *oauth2.Token) *oauth2.Token {

@@ -99,7 +99,7 @@ func TestReplayedOldRefreshTokenEndsTheSession(t *testing.T) {
 
 	_, err := server.RefreshTokens(oldToken)
 
-	requireTokenError(t, err, "invalid_grant")
+	requireInvalidGrant(t, err)
 	requireSessionEnded(t, server, currentToken)
 }
 
