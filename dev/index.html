@@ -28,6 +28,11 @@
       textarea {
         field-sizing: content;
       }
+      /* On a phone, a covered screen keeps its layout, which a virtualized list relies on. */
+      [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
     </style>
   </head>
   <body>
