@@ -16,11 +16,7 @@ interface Props extends SheetProps {
 export function QueryMenu({query, ...sheetProps}: Props): ReactElement {
   const navigation = useWorkspaceNavigation();
   const renameSheet = useSheet();
-  const deletion = useDeleteFlow({
-    resource: 'queries',
-    record: query,
-    onInUse: sheetProps.onDismiss,
-  });
+  const deletion = useDeleteFlow({resource: 'queries', record: query});
   return (
     <>
       <ActionMenu

@@ -35,7 +35,7 @@ export function ResultSummary({
           tone="primary"
           icon="information-outline"
           title={`Showing the first ${MAX_QUERY_RESULT_COUNT}.`}
-          message="Add a filter to narrow the results."
+          message="Add a filter to see fewer."
         />
       )}
       {!isOnline && (
@@ -43,7 +43,11 @@ export function ResultSummary({
           tone="neutral"
           icon="cloud-off-outline"
           title="Results from this device."
-          message="Older closed tickets need a connection."
+          message={
+            paging.status === 'offline'
+              ? 'Older closed tickets need a connection.'
+              : 'Recent changes may be missing.'
+          }
         />
       )}
       {paging.status === 'failed' && (

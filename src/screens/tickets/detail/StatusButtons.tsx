@@ -1,9 +1,13 @@
 import type {ReactElement} from 'react';
+import {useWindowDimensions} from 'react-native';
 
 import {ActionButton} from '../../../components/controls/ActionButton';
 import {ButtonRow} from '../../../components/controls/ButtonRow';
 import type {LocalTicket} from '../../../domain/records';
 import {useTicketCommands} from './useTicketCommands';
+
+/** In a narrower window, buttons of equal width do not fit in one row. */
+const MIN_EQUAL_SIZING_WIDTH = 360;
 
 interface Props {
   ticket: LocalTicket;
@@ -12,9 +16,11 @@ interface Props {
 
 export function StatusButtons({ticket, onCloseTicket}: Props): ReactElement {
   const {editTicket, startTicket} = useTicketCommands(ticket.id);
+  const {width} = useWindowDimensions();
+  const sizing = width < MIN_EQUAL_SIZING_WIDTH ? 'content' : 'equal';
   if (ticket.status === 'open') {
     return (
-      <ButtonRow>
+      <ButtonRow sizing={sizing}>
         <ActionButton variant="tonal" label="Edit" onPress={editTicket} />
         <ActionButton
           variant="tonal"
@@ -27,7 +33,7 @@ export function StatusButtons({ticket, onCloseTicket}: Props): ReactElement {
     );
   }
   return (
-    <ButtonRow>
+    <ButtonRow sizing={sizing}>
       <ActionButton
         variant="tonal"
         icon="pencil-outline"

@@ -1,18 +1,28 @@
 import {useDeferredValue, useState} from 'react';
 import type {ReactElement} from 'react';
+import {StyleSheet, useWindowDimensions} from 'react-native';
+import {KeyboardController} from 'react-native-keyboard-controller';
 
 import {IconAction} from '../../../components/controls/IconAction';
 import {TextLink} from '../../../components/controls/TextLink';
-import {FormTextField} from '../../../components/forms/FormTextField';
+import {TextField} from '../../../components/forms/TextField';
 import {useFormField} from '../../../components/forms/useFormField';
+import {TOUCH_TARGET_SIZE} from '../../../config/metrics';
 import {SimilarTicketsPanel} from './SimilarTicketsPanel';
 
-/** A longer title needs the width of the button's label. */
+/** A longer title, or a larger font, needs the width of the button's label. */
 const MAX_LENGTH_BESIDE_LABEL = 16;
+const MAX_FONT_SCALE_BESIDE_LABEL = 1.3;
 
+/** One line of text that wraps, so that a long title stays readable. */
 export function TitleField({ticketId}: {ticketId: string}): ReactElement {
-  const title = useDeferredValue(useFormField<string>('title').value);
+  const {value: title, onChange, error} = useFormField<string>('title');
+  const comparedTitle = useDeferredValue(title);
   const [isPanelOpen, setIsPanelOpen] = useState(false);
+  const {fontScale} = useWindowDimensions();
+  const isLabelHidden =
+    title.length > MAX_LENGTH_BESIDE_LABEL ||
+    fontScale > MAX_FONT_SCALE_BESIDE_LABEL;
   const findAction = {
     icon: 'text-search',
     label: 'Find similar',
@@ -21,12 +31,19 @@ export function TitleField({ticketId}: {ticketId: string}): ReactElement {
 
   return (
     <>
-      <FormTextField
-        name="title"
+      <TextField
+        multiline
         label="Title"
         placeholder="What is wrong?"
+        value={title}
+        onChangeText={text => onChange(text.replace(/[\r\n]+/g, ' '))}
+        error={error}
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => KeyboardController.setFocusTo('next')}
+        style={styles.input}
         trailing={
-          title.length > MAX_LENGTH_BESIDE_LABEL ? (
+          isLabelHidden ? (
             <IconAction {...findAction} color="primary" isCompact />
           ) : (
             <TextLink {...findAction} />
@@ -35,7 +52,7 @@ export function TitleField({ticketId}: {ticketId: string}): ReactElement {
       />
       {isPanelOpen && (
         <SimilarTicketsPanel
-          title={title}
+          title={comparedTitle}
           excludedTicketId={ticketId}
           onHide={() => setIsPanelOpen(false)}
         />
@@ -43,3 +60,7 @@ export function TitleField({ticketId}: {ticketId: string}): ReactElement {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  input: {minHeight: TOUCH_TARGET_SIZE, paddingTop: 14},
+});

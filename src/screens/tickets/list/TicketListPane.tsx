@@ -1,4 +1,3 @@
-import {useDeferredValue} from 'react';
 import type {ReactElement} from 'react';
 
 import {CardList} from '../../../components/layout/CardList';
@@ -29,14 +28,10 @@ export function TicketListPane({
   const refresh = useRefresh();
   const {hasLoaded, pullError} = useSyncStatus();
   const {view, updateView} = useTicketListView();
-  // The search field shows a keystroke before the rows render.
-  const listedView = useDeferredValue(view);
-  const {tickets, statusCounts, paging} = useTicketList(
-    listedView,
-    listedView.sortOrder,
-  );
+  // Do not defer `view`: FlashList changes its state during a render, so an interrupted one crashes it.
+  const {tickets, statusCounts, paging} = useTicketList(view, view.sortOrder);
   const isWorkspaceEmpty =
-    hasLoaded && tickets.length === 0 && isFilterEmpty(listedView);
+    hasLoaded && tickets.length === 0 && isFilterEmpty(view);
   const isLoading = !hasLoaded && pullError === null;
   const createTicket = (): void => navigation.navigate('TicketEditor');
 
@@ -78,7 +73,7 @@ export function TicketListPane({
           />
         )}
         refresh={refresh}
-        scrollResetKey={listedView}
+        scrollResetKey={view}
         onEndReached={paging.status === 'partial' ? paging.loadMore : undefined}
         ListHeaderComponent={isWorkspaceEmpty ? null : filterControls}
         ListEmptyComponent={

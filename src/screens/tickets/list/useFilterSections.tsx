@@ -60,9 +60,16 @@ function createAssigneeSection(options: RecordOption[]): TicketFilterSection {
   };
 }
 
+/** The pane is narrow, so only an archived record keeps the description that says so. */
+function shortenOptions(options: RecordOption[]): RecordOption[] {
+  return options.map(option =>
+    option.isArchived ? option : {value: option.value, label: option.label},
+  );
+}
+
 export function useFilterSections(): TicketFilterSection[] {
-  const memberOptions = useMemberOptions();
-  const siteOptions = useSiteOptions();
+  const memberOptions = shortenOptions(useMemberOptions());
+  const siteOptions = shortenOptions(useSiteOptions());
   const categoryOptions = useCategoryOptions('ticket');
   return [
     prioritySection,
