@@ -1,0 +1,90 @@
+import {captureScreen} from '../support/captureScreen';
+import {test} from '../support/fixtures';
+import {
+  getButton,
+  getTextbox,
+  getTicketRow,
+  openTicket,
+  addComment,
+  searchTickets,
+  submitSheet,
+} from '../support/tickets';
+import {createJpeg} from '../support/files';
+
+test('ticket list and its filters', async ({seededDevice: {page}}) => {
+  await getTicketRow(page, 'Printer jam on second floor')
+    .locator('img')
+    .waitFor();
+  await captureScreen(page, 'tickets-list');
+
+  await getButton(page, 'Filters').click();
+  await page.getByRole('checkbox', {name: 'Critical'}).click();
+  await page.getByRole('tab', {name: 'Assignee'}).click();
+  await captureScreen(page, 'tickets-filter-assignee');
+  await page.getByRole('tab', {name: 'Created'}).click();
+  await captureScreen(page, 'tickets-filter-created');
+  await page.getByRole('tab', {name: 'Site'}).click();
+  await page.getByRole('radio', {name: 'Warehouse'}).click();
+  await captureScreen(page, 'tickets-filter-site');
+
+  await submitSheet(page, 'Apply');
+  await captureScreen(page, 'tickets-filtered');
+
+  await searchTickets(page, 'coffee machine');
+  await page.getByText('No matching tickets').waitFor();
+  await captureScreen(page, 'tickets-no-results');
+});
+
+test('ticket list offline', async ({seededDevice: device}) => {
+  const {page} = device;
+  await openTicket(page, 'VPN down for the sales team');
+  await device.goOffline();
+  await addComment(page, 'The gateway certificate has expired.');
+  await getButton(page, 'Back').click();
+
+  await getButton(page, 'New ticket').click();
+  await getTextbox(page, 'Title').fill('Switch fan is noisy');
+  await getButton(page, 'Save').click();
+  await device.chooseFiles(getButton(page, 'Take photo'), [
+    await createJpeg(page),
+  ]);
+  await page.getByText('Ticket created').waitFor({state: 'hidden'});
+  await captureScreen(page, 'ticket-waiting');
+
+  await getButton(page, 'Back').click();
+  await captureScreen(page, 'tickets-offline');
+
+  await searchTickets(page, 'coffee machine');
+  await captureScreen(page, 'tickets-offline-no-results');
+});
+
+test('ticket list loading, failed and empty', async ({
+  api,
+  launchDevice,
+  logins,
+}) => {
+  const device = await launchDevice(logins.owner);
+  const {page} = device;
+  let failPull = (): void => {};
+  const failure = new Promise<void>(resolve => (failPull = resolve));
+  await page.route(/\/changes\b/, async route => {
+    await failure;
+    await route.fulfill({
+      status: 500,
+      json: {code: 'internal_error', message: 'injected failure'},
+    });
+  });
+  await device.signIn();
+  await page.getByRole('button', {name: api.workspace.name}).click();
+  await page.getByRole('tab', {name: 'Tickets'}).waitFor();
+  await captureScreen(page, 'tickets-loading');
+
+  failPull();
+  await getButton(page, 'Retry').waitFor();
+  await captureScreen(page, 'tickets-error');
+
+  await page.unrouteAll({behavior: 'wait'});
+  await device.restart();
+  await page.getByText('No tickets yet').waitFor();
+  await captureScreen(page, 'tickets-empty');
+});
