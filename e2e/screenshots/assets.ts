@@ -147,6 +147,26 @@ test('asset editor offline', async ({api, openDevice}) => {
   await captureScreen(page, 'assets-rejected');
 });
 
+test('asset editor with a conflict', async ({api, openDevice}) => {
+  const {id, version} = await createPrinter(api);
+  const {page} = await openDevice();
+  await openAsset(page, 'PR-0007');
+  await getButton(page, 'Edit').click();
+  await chooseOption(page, 'Status', 'Repair');
+  await api.patch(`/assets/${id}`, {version, status: 'in_use'});
+  await getButton(page, 'Save').click();
+  await getButton(page, 'Reload').waitFor();
+  await captureScreen(page, 'asset-editor-conflict');
+});
+
+test('asset picker', async ({api, openDevice}) => {
+  await seedInventory(api);
+  const {page} = await openDevice();
+  await getButton(page, 'Create').click();
+  await getButton(page, 'Linked asset: None').click();
+  await captureScreen(page, 'asset-picker');
+});
+
 test('assets with long texts', async ({api, openDevice}) => {
   await seedLongInventory(api);
   const {page} = await openDevice();

@@ -2,8 +2,6 @@ export interface Option<Value extends string = string> {
   value: Value;
   label: string;
   description?: string;
-  /** Text that a search matches besides `label` and `description`. */
-  keywords?: string;
 }
 
 /** Returns one option per entry of `labels`, in declaration order. */

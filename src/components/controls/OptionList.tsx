@@ -30,8 +30,8 @@ function useMatchingOptions<Value extends string>(
   const term = foldText(useDeferredValue(searchText));
   const searchKeys = useMemo(
     () =>
-      options.map(({label, description, keywords}) =>
-        foldText([label, description, keywords].join('\n')),
+      options.map(({label, description}) =>
+        foldText([label, description].join('\n')),
       ),
     [options],
   );

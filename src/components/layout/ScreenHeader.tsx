@@ -17,8 +17,6 @@ const leadingButtons = {
 export interface ScreenHeaderProps {
   title?: string;
   leading?: keyof typeof leadingButtons;
-  /** The default returns to the previous screen. */
-  onLeadingPress?: () => void;
   actions?: readonly IconActionProps[];
   /** Shown below the title, inside the blue area. */
   headerContent?: ReactNode;
@@ -27,7 +25,6 @@ export interface ScreenHeaderProps {
 export function ScreenHeader({
   title,
   leading = 'back',
-  onLeadingPress,
   actions,
   headerContent,
 }: ScreenHeaderProps): ReactElement {
@@ -41,7 +38,7 @@ export function ScreenHeader({
           <IconAction
             {...leadingButton}
             color="onHeader"
-            onPress={onLeadingPress ?? navigation.goBack}
+            onPress={navigation.goBack}
           />
         )}
         {title !== undefined && (

@@ -1,6 +1,5 @@
 import type {ReactElement, ReactNode} from 'react';
 
-import type {ButtonVariant} from '../../config/colors';
 import type {Action} from '../controls/Action';
 import {ActionButton} from '../controls/ActionButton';
 import {ButtonRow} from '../controls/ButtonRow';
@@ -10,8 +9,6 @@ import {useCloseThen} from './useCloseThen';
 
 export interface ConfirmPromptProps extends SheetProps, PromptHeaderProps {
   confirmLabel: string;
-  confirmVariant?: ButtonVariant;
-  isConfirmDisabled?: boolean;
   /** Called after the prompt has closed. */
   onConfirm: () => void;
   cancelLabel?: string;
@@ -25,8 +22,7 @@ export function ConfirmPrompt({
   title,
   message,
   confirmLabel,
-  confirmVariant = tone === 'error' ? 'danger' : 'primary',
-  isConfirmDisabled,
+
   onConfirm,
   cancelLabel = 'Cancel',
   secondaryAction,
@@ -45,9 +41,9 @@ export function ConfirmPrompt({
             onPress={sheetProps.onDismiss}
           />
           <ActionButton
-            variant={confirmVariant}
+            variant={tone === 'error' ? 'danger' : 'primary'}
             label={confirmLabel}
-            disabled={isConfirmDisabled}
+
             onPress={() => closeThen(onConfirm)}
           />
         </ButtonRow>

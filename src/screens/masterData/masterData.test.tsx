@@ -57,6 +57,17 @@ describe('sites', () => {
     expect(screen.getByText(/^PR-/)).toHaveTextContent('PR-0008 · Depot');
   });
 
+  test('does not restore a removed site filter when the Assets tab is pressed', async () => {
+    await renderMasterData('Sites', {assets: [buildPrinter()]});
+    await pressButton('Show 1 asset of HQ');
+    await pressButton('Remove filter Site: HQ');
+
+    await pressButton('More');
+    await pressButton('Assets');
+
+    expect(screen.queryByText('Site: HQ')).not.toBeOnTheScreen();
+  });
+
   test('offers Deactivate in place of Delete for a site in use', async () => {
     const {workspace} = await renderMasterData('Sites', {
       assets: [buildPrinter()],
