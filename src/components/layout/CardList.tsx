@@ -22,7 +22,10 @@ function CardGap(): ReactElement {
   return <View style={styles.gap} />;
 }
 
-/** A virtualized list of cards, for a ScreenScaffold with the `fill` layout. */
+/**
+ * A virtualized list of cards, for a ScreenScaffold with the `fill` layout. `data` must not
+ * come from a deferred value or a transition: FlashList crashes if its render is interrupted.
+ */
 export function CardList<Item>({
   refresh,
   scrollResetKey,

@@ -1,4 +1,4 @@
-import {type ReactElement, useDeferredValue} from 'react';
+import type {ReactElement} from 'react';
 
 import {CardList} from '../../../components/layout/CardList';
 import {ScreenScaffold} from '../../../components/layout/ScreenScaffold';
@@ -36,8 +36,7 @@ export function AssetList({
   const navigation = useWorkspaceNavigation();
   const refresh = useRefresh();
   const filterSheet = useSheet();
-  const appliedFilter = useDeferredValue(filter);
-  const {matches, totalCount} = useAssetMatches(appliedFilter);
+  const {matches, totalCount} = useAssetMatches(filter);
   const hasAssets = totalCount > 0;
   const createAsset = (): void => navigation.navigate('AssetEditor');
 
@@ -90,7 +89,7 @@ export function AssetList({
           />
         )}
         refresh={refresh}
-        scrollResetKey={appliedFilter}
+        scrollResetKey={filter}
         ListHeaderComponent={
           hasAssets ? (
             <AssetFilterSummary
