@@ -50,6 +50,8 @@ func NewRouter(options Options) *fiber.App {
 		TrustProxyConfig:   fiber.TrustProxyConfig{Proxies: options.TrustedProxies},
 		ProxyHeader:        fiber.HeaderXForwardedFor,
 		EnableIPValidation: true,
+		// Without this, every open connection keeps the buffers of its largest upload and download.
+		ReduceMemoryUsage: true,
 	})
 	handlers := &handler{Services: options.Services}
 
