@@ -17,7 +17,6 @@ export function ImageGrid({images, onAdd}: Props): ReactElement {
   const menu = useFileMenu();
   return (
     <>
-      {' '}
       <TileGrid columnCount={3}>
         {images.map(image => (
           <ImageTile key={image.id} file={image} menu={menu} />
