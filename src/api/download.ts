@@ -28,13 +28,13 @@ export async function downloadToPath(
 ): Promise<void> {
   const adapter: AxiosAdapter = async config => {
     const status = await runWithInactivityTimeout(
-      (signal, onProgress) =>
+      (signal, reportProgress) =>
         fileSystem.downloadToPath({
           url: client.getUri(config),
           headers: {Authorization: String(config.headers.Authorization)},
           destinationPath,
           signal,
-          onProgress,
+          onProgress: () => reportProgress(),
         }),
       callerSignal,
     ).catch(error => {

@@ -33,7 +33,7 @@ export async function putFileChunk(
           signal,
           timeout: 0,
           onUploadProgress: ({loaded}) => {
-            reportProgress();
+            reportProgress({loaded});
             onProgress(Math.min(1, loaded / data.length));
           },
         },
