@@ -46,6 +46,10 @@ export async function createBrowserServices(): Promise<PlatformServices> {
     httpAdapter,
     openSocket,
     openSystemSettings,
+    setColorScheme: scheme => {
+      document.documentElement.style.colorScheme =
+        scheme === 'unspecified' ? 'light dark' : scheme;
+    },
     PdfView,
   };
 }

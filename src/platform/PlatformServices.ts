@@ -16,6 +16,8 @@ export interface PlatformServices {
   httpAdapter: AxiosRequestConfig['adapter'];
   openSocket: SocketFactory;
   openSystemSettings: () => Promise<void>;
+  /** Themes what the system draws: the keyboard, pickers, share sheets and scroll indicators. */
+  setColorScheme: (scheme: 'light' | 'dark' | 'unspecified') => void;
   PdfView: ComponentType<PdfViewProps>;
 }
 

@@ -1,4 +1,4 @@
-import {Linking} from 'react-native';
+import {Appearance, Linking} from 'react-native';
 
 import {version} from '../../app.json';
 import {auth} from './auth';
@@ -33,6 +33,7 @@ export function createNativeServices(): PlatformServices {
     httpAdapter: 'xhr',
     openSocket,
     openSystemSettings: () => Linking.openSettings(),
+    setColorScheme: Appearance.setColorScheme,
     PdfView,
   };
 }

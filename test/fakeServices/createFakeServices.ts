@@ -74,6 +74,7 @@ export function createFakeServices(server: FakeServer, user: User = ownerUser) {
     httpAdapter: createAdapter(network.sendRequest),
     openSocket: network.openSocket,
     openSystemSettings: jest.fn(async () => {}),
+    setColorScheme: jest.fn(),
     PdfView: jest.fn<null, [PdfViewProps]>(() => null),
   } satisfies PlatformServices;
 }

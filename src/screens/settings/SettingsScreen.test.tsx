@@ -18,6 +18,17 @@ test('keeps the chosen appearance after a restart', async () => {
   expect(await screen.findByRole('radio', {name: 'Dark'})).toBeChecked();
 });
 
+test('applies the chosen appearance to the surfaces of the system', async () => {
+  const services = await renderApp(new FakeServer());
+  await openSettings();
+
+  await pressControl('radio', 'Dark');
+  expect(services.setColorScheme).toHaveBeenLastCalledWith('dark');
+
+  await pressControl('radio', 'System');
+  expect(services.setColorScheme).toHaveBeenLastCalledWith('unspecified');
+});
+
 test('downloads the workspace again after clearing the cache', async () => {
   const server = new FakeServer();
   await renderApp(server);
