@@ -1,5 +1,5 @@
 import {useFormik} from 'formik';
-import {useEffect, useState} from 'react';
+import {useLayoutEffect, useState} from 'react';
 
 import {getChangedFields, hasFields} from '../domain/records';
 import type {
@@ -82,7 +82,7 @@ export function useDraftForm<
     onSubmit: values => onSubmit(values, form.session),
   });
 
-  useEffect(() => {
+  useLayoutEffect(() => {
     const {session, recordValues, untouchedValues} = form;
     const isTouched = hasFields(
       getChangedFields(untouchedValues, formik.values),

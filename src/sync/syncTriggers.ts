@@ -19,6 +19,7 @@ export function createSyncTriggers(
   {pullChanges, sendMutations, startLiveUpdates}: SyncTasks,
 ): SyncTriggers {
   let isForeground = true;
+  let uploadCount = 0;
   let stopLiveUpdates: (() => void) | null = null;
 
   function restartTasks(): void {
@@ -42,11 +43,21 @@ export function createSyncTriggers(
     }
   }
 
+  /** A finished upload can unblock a Close. Mere progress must not cut a retry delay short. */
+  function handleUploadChange(): void {
+    const previousCount = uploadCount;
+    uploadCount = pendingUploads.listUploads().length;
+    if (uploadCount < previousCount) {
+      sendMutations();
+    }
+  }
+
   function start(): void {
+    uploadCount = pendingUploads.listUploads().length;
     const unsubscribeFunctions = [
       connectionStore.subscribe(handleConnectionChange),
       outbox.subscribe(sendMutations),
-      pendingUploads.subscribe(sendMutations),
+      pendingUploads.subscribe(handleUploadChange),
     ];
     stopSignal.addEventListener('abort', () => {
       unsubscribeFunctions.forEach(unsubscribe => unsubscribe());

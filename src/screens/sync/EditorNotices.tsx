@@ -25,7 +25,7 @@ export function EditorNotices({
   if (editor.isDeleted) {
     const pendingChangesAction = {
       label: 'Open Pending changes',
-      onPress: () => navigation.replace('PendingChanges'),
+      onPress: () => navigation.popTo('PendingChanges'),
     };
     return (
       <Notice

@@ -27,7 +27,7 @@ function useValueText(name: string, value: unknown): string {
 export function FieldValue({label, name, value}: Props): ReactElement {
   const text = useValueText(name, value);
   return (
-    <View>
+    <View accessible role="group" aria-label={`${label}: ${text}`}>
       <Typography variant="label" color="onSurfaceVariant">
         {label}
       </Typography>

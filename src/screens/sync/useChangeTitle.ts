@@ -1,11 +1,16 @@
 import {getRecordName} from '../../domain/records';
-import type {EditableResource, ListedRecord} from '../../domain/records';
+import type {
+  EditableResource,
+  FieldValues,
+  ListedRecord,
+} from '../../domain/records';
 import {useRecord} from '../../hooks/useRecords';
 import type {Mutation, RecordBase} from '../../sync/outbox/Mutation';
 
 /** A mutation, or the draft of one. */
 export type Change = Pick<Mutation, 'kind' | 'resource' | 'recordId'> & {
   base?: RecordBase | null;
+  values?: FieldValues;
 };
 
 const RESOURCE_NOUNS: Record<EditableResource, string> = {
@@ -35,11 +40,9 @@ function describeRecord(
   if (record && 'number' in record && record.number !== null) {
     return `#${record.number}`;
   }
-  // A deleted record's name survives in the base of its edit.
-  const baseFields = change.base?.fields ?? {};
-  const name = record
-    ? getRecordName(record)
-    : (baseFields.name ?? baseFields.title);
+  // A deleted record's name survives in the base, and an unsaved one's in the draft.
+  const fields = {...change.base?.fields, ...change.values};
+  const name = record ? getRecordName(record) : (fields.name ?? fields.title);
   const noun = RESOURCE_NOUNS[change.resource];
   return name ? `${noun} “${name}”` : noun;
 }

@@ -30,7 +30,8 @@ test('restores the drafts of two tickets and a new asset after a restart', async
 
 test('a new record keeps its ID across a restart, even with nothing typed', async () => {
   const {device} = await startScenario();
-  const {recordId} = openEditSession(device.sync, 'tickets');
+  const {recordId, storeValues} = openEditSession(device.sync, 'tickets');
+  storeValues({});
 
   await device.restart();
 
@@ -90,6 +91,7 @@ test('does not overwrite a change that arrived while the editor was open', async
 test('a draft does not conflict with the user’s own later change', async () => {
   const {device, getServerTicket} = await startScenario();
   const session = openEditSession(device.sync, 'tickets', ticket.id);
+  session.storeValues({});
   device.sync.writes.startTicket(ticket.id);
   await flushPromises();
 
@@ -131,6 +133,7 @@ test('a correction replaces the rejected create, and waits for a site that was c
 test('two stacked editors for a new ticket create two tickets', async () => {
   const {server, device} = await startScenario();
   const lowerSession = openEditSession(device.sync, 'tickets');
+  lowerSession.storeValues({title: 'Lower editor'});
   const upperSession = openEditSession(device.sync, 'tickets');
 
   upperSession.saveFields({...TICKET_FIELDS, title: 'Upper editor'});

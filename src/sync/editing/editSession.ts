@@ -28,6 +28,7 @@ export interface EditSession<R extends EditableResource = EditableResource> {
   record: FullRecord<R> | undefined;
   /** The changed form values of an earlier session. */
   restoredValues: FieldValues;
+  /** Also call it when the editor appears: only a stored draft follows the user's accepted edits. */
   storeValues: (changedValues: FieldValues) => void;
   /** Queues the `fields` that differ from `record`, and ends the session. */
   saveFields: (fields: FieldValues) => {recordId: string; mutationId: string};
@@ -65,7 +66,7 @@ function getLastKnownRecord<R extends EditableResource>(
   return context.records.getRecord(resource, recordId) ?? recoveredRecord;
 }
 
-/** Without `recordId`, the session creates a record. */
+/** Without `recordId`, the session creates a record. It writes nothing, so a render may call it. */
 export function openEditSession<R extends EditableResource>(
   context: SyncContext,
   resource: R,
@@ -82,14 +83,13 @@ export function openEditSession<R extends EditableResource>(
     ? undefined
     : getLastKnownRecord(context, resource, draft);
   let hasEnded = false;
-  // Stored while still empty, so that its base version follows the user's accepted edits.
-  putDraft(drafts, draft);
+  let wasStored = false;
 
   function getDraft(): Draft {
     const currentDraft = findDraft(drafts, draft.key);
     if (currentDraft?.id === draft.id) {
       draft = currentDraft;
-    } else {
+    } else if (wasStored) {
       // A second editor further up the navigation stack has used the draft's IDs.
       draft = {...createDraft(context, resource, recordId), base: draft.base};
     }
@@ -104,6 +104,7 @@ export function openEditSession<R extends EditableResource>(
     storeValues(values) {
       if (!hasEnded) {
         putDraft(drafts, {...getDraft(), values});
+        wasStored = true;
       }
     },
     saveFields(fields) {

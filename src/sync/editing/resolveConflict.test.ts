@@ -149,3 +149,16 @@ test('Reload drops a Start that the other user has made redundant', async () => 
 
   expect(device.mutations).toEqual([]);
 });
+
+test('Keep mine reopens and starts a ticket that was closed before the Start arrived', async () => {
+  const {device, closeAsOtherUser, getServerTicket} = await startScenario();
+  await device.setConnected(false);
+  device.sync.writes.startTicket(ticket.id);
+  await closeAsOtherUser('Their fix');
+  await device.setConnected(true);
+
+  keepMyChanges(device.sync, device.findConflict(device.mutations[0]!)!);
+  await flushPromises();
+
+  expect(getServerTicket().status).toBe('in_progress');
+});

@@ -27,18 +27,21 @@ function rebaseMutation(mutation: Mutation, base: RecordBase): Mutation {
 function rebaseOnTheirs(
   mutations: Mutation[],
   {recordId, theirRecord}: Conflict,
-  userId: string,
 ): Mutation[] {
   const base = toRecordBase(theirRecord);
-  return removeRedundantTransitions(
-    mutations.map(mutation =>
-      mutation.recordId === recordId
-        ? rebaseMutation(mutation, base)
-        : mutation,
-    ),
-    theirRecord,
-    userId,
+  return mutations.map(mutation =>
+    mutation.recordId === recordId ? rebaseMutation(mutation, base) : mutation,
   );
+}
+
+function storeResolution(
+  {outbox, userId}: SyncContext,
+  {theirRecord}: Conflict,
+  mutations: Mutation[],
+): void {
+  outbox.setState({
+    mutations: removeRedundantTransitions(mutations, theirRecord, userId),
+  });
 }
 
 function reopenIfClosed(
@@ -84,12 +87,12 @@ function isUnresolved({outbox}: SyncContext, {recordId}: Conflict): boolean {
 export function keepMyChanges(context: SyncContext, conflict: Conflict): void {
   const {outbox, userId} = context;
   if (isUnresolved(context, conflict)) {
-    const rebased = rebaseOnTheirs(
-      outbox.getState().mutations,
+    const rebased = rebaseOnTheirs(outbox.getState().mutations, conflict);
+    storeResolution(
+      context,
       conflict,
-      userId,
+      reopenIfClosed(rebased, conflict, userId),
     );
-    outbox.setState({mutations: reopenIfClosed(rebased, conflict, userId)});
   }
 }
 
@@ -126,17 +129,13 @@ export function reloadTheirChanges(
   context: SyncContext,
   conflict: Conflict,
 ): () => void {
-  const {outbox, userId} = context;
   const droppedMutations: Mutation[] = [];
   if (isUnresolved(context, conflict)) {
-    const parts = outbox
-      .getState()
-      .mutations.map(mutation => splitMutation(mutation, conflict));
+    const {mutations} = context.outbox.getState();
+    const parts = mutations.map(mutation => splitMutation(mutation, conflict));
     const keptMutations = parts.flatMap(({kept}) => kept);
     droppedMutations.push(...parts.flatMap(({dropped}) => dropped));
-    outbox.setState({
-      mutations: rebaseOnTheirs(keptMutations, conflict, userId),
-    });
+    storeResolution(context, conflict, rebaseOnTheirs(keptMutations, conflict));
   }
   return () => {
     if (droppedMutations.length > 0) {

@@ -133,14 +133,15 @@ test('a rejection blocks what depends on its record, and nothing else', async ()
 
 test('a Close waits for the ticket’s earlier uploads only', async () => {
   const {device, getServerTicket} = await startScenario();
-  device.uploadStore.setState({
-    uploads: [{id: 'earlier', parentId: ticket.id}],
-  });
+  const earlierUpload = {id: 'earlier', parentId: ticket.id};
+  const laterUpload = {id: 'later', parentId: ticket.id};
+  device.uploadStore.setState({uploads: [earlierUpload]});
   device.sync.writes.closeTicket(ticket.id, 'Replaced fan');
+  device.uploadStore.setState({uploads: [earlierUpload, laterUpload]});
   await flushPromises();
   expect(getServerTicket().status).toBe('open');
 
-  device.uploadStore.setState({uploads: [{id: 'later', parentId: ticket.id}]});
+  device.uploadStore.setState({uploads: [laterUpload]});
   await flushPromises();
 
   expect(getServerTicket().status).toBe('closed');
