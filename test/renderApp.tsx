@@ -1,4 +1,4 @@
-import {renderAsync, screen} from '@testing-library/react-native';
+import {configure, renderAsync, screen} from '@testing-library/react-native';
 import {Linking} from 'react-native';
 
 import {App} from '../App';
@@ -7,6 +7,9 @@ import type {FakeServer} from './fakeServer/FakeServer';
 import {createFakeServices} from './fakeServices/createFakeServices';
 import type {FakeServices} from './fakeServices/createFakeServices';
 import {startRuntime} from './startRuntime';
+
+// Sheets and banners appear after real delays, which exceed the default of 1 s on a busy machine.
+configure({asyncUtilTimeout: 20_000});
 
 interface RenderOptions {
   services?: FakeServices;

@@ -20,7 +20,7 @@ test('three taps on Save create one ticket on a slow connection', async () => {
   const saveButton = screen.getByRole('button', {name: 'Save'});
 
   await act(async () => [1, 2, 3].forEach(() => fireEvent.press(saveButton)));
-  await screen.findByText('Timeline', {}, {timeout: 30_000});
+  await screen.findByText('Timeline');
   await act(async () => delay.release());
 
   expect(await screen.findByText('Ticket #1')).toBeOnTheScreen();

@@ -7,8 +7,6 @@ import {renderApp, restartApp} from '../../../test/renderApp';
 import {renderTicketDetail} from '../../../test/renderTicketDetail';
 import * as syncStatusHooks from '../../hooks/useSyncStatus';
 
-const DELAYED_BANNER_OPTIONS = {timeout: 30_000};
-
 test('offline, it counts the waiting changes, and it goes once they are sent', async () => {
   const {services, getServerTicket} = await renderTicketDetail();
   await act(async () => services.connectivity.setConnected(false));
@@ -38,9 +36,7 @@ test('behind a captive portal, it says that the cached list cannot be refreshed'
 
   await restartApp(services);
 
-  expect(
-    await screen.findByText('Can’t refresh', {}, DELAYED_BANNER_OPTIONS),
-  ).toBeOnTheScreen();
+  expect(await screen.findByText('Can’t refresh')).toBeOnTheScreen();
   expect(screen.getByText('Printer jam')).toBeOnTheScreen();
 });
 
