@@ -64,18 +64,27 @@ export function getNextDeviceValues(values: AssetFormValues): AssetFormValues {
   return {...values, inventoryNo: '', serial: ''};
 }
 
-const getInventoryKey = memoizeByIdentity(
-  ({inventoryNo}: Pick<Asset, 'inventoryNo'>) => foldText(inventoryNo.trim()),
-);
+function getInventoryKey(inventoryNo: string): string {
+  return foldText(inventoryNo.trim());
+}
+
+// Built once per list, because the form validates on each keystroke. A key has several IDs while a duplicate is pending.
+const getIdsByInventoryKey = memoizeByIdentity((assets: readonly Asset[]) => {
+  const idsByKey = new Map<string, string[]>();
+  for (const {id, inventoryNo} of assets) {
+    const key = getInventoryKey(inventoryNo);
+    idsByKey.set(key, [...(idsByKey.get(key) ?? []), id]);
+  }
+  return idsByKey;
+});
 
 /** Compares trimmed numbers without regard to case. Leading zeros count. */
 export function isInventoryNoUsed(
   assets: readonly Asset[],
   candidate: Pick<Asset, 'id' | 'inventoryNo'>,
 ): boolean {
-  const candidateKey = getInventoryKey(candidate);
-  return assets.some(
-    asset =>
-      getInventoryKey(asset) === candidateKey && asset.id !== candidate.id,
-  );
+  const ids =
+    getIdsByInventoryKey(assets).get(getInventoryKey(candidate.inventoryNo)) ??
+    [];
+  return ids.some(id => id !== candidate.id);
 }

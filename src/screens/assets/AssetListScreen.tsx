@@ -53,7 +53,7 @@ export function AssetListScreen({
           icon="laptop"
           tone="neutral"
           title="No asset selected"
-          message="Choose an asset to see its details and documents."
+          message="An asset’s details and documents appear here."
         />
       }
     />
