@@ -3,16 +3,14 @@ package ticketcsv
 
 import (
 	"context"
-	"strconv"
+	"database/sql"
 	"time"
 
 	"github.com/google/uuid"
-	"github.com/shopspring/decimal"
 	"gorm.io/gorm"
 
 	"deskrover/server/api"
 	"deskrover/server/internal/csvtable"
-	"deskrover/server/internal/model"
 )
 
 var header = []string{
@@ -35,9 +33,8 @@ var priorityLabels = map[api.Priority]string{
 
 const ticketQuery = `
 SELECT tickets.number, tickets.title, tickets.status, tickets.priority,
-  categories.name AS category_name, sites.name AS site_name,
-  COALESCE(assets.name, tickets.deleted_asset_label) AS asset_name, assets.inventory_no,
-  assignees.display_name AS assignee_name, creators.display_name AS creator_name,
+  categories.name, sites.name, COALESCE(assets.name, tickets.deleted_asset_label), assets.inventory_no,
+  assignees.display_name, creators.display_name,
   tickets.created_at, tickets.updated_at, tickets.closed_at,
   tickets.cost_total, tickets.currency, tickets.description, tickets.resolution
 FROM tickets
@@ -48,19 +45,6 @@ LEFT JOIN users AS assignees ON assignees.id = tickets.assignee_id
 LEFT JOIN users AS creators ON creators.id = tickets.created_by
 WHERE tickets.workspace_id = ?
 ORDER BY tickets.number`
-
-// ticketRow is a row of ticketQuery. GORM scans NULL as the zero value.
-type ticketRow struct {
-	Number                                         int
-	Title, Description, Resolution                 string
-	Status                                         api.TicketStatus
-	Priority                                       api.Priority
-	CategoryName, SiteName, AssetName, InventoryNo string
-	AssigneeName, CreatorName                      string
-	CreatedAt, UpdatedAt, ClosedAt                 time.Time
-	CostTotal                                      decimal.Decimal
-	Currency                                       string
-}
 
 // ExportTickets returns all tickets with their cost totals, ordered by number.
 func ExportTickets(ctx context.Context, db *gorm.DB, workspaceID uuid.UUID) ([]byte, error) {
@@ -75,11 +59,11 @@ func ExportTickets(ctx context.Context, db *gorm.DB, workspaceID uuid.UUID) ([]b
 		return nil, err
 	}
 	for rows.Next() {
-		var ticket ticketRow
-		if err := db.ScanRows(rows, &ticket); err != nil {
+		cells, err := scanCells(rows)
+		if err != nil {
 			return nil, err
 		}
-		if err := writer.WriteRow(formatRow(&ticket)); err != nil {
+		if err := writer.WriteRow(cells); err != nil {
 			return nil, err
 		}
 	}
@@ -89,19 +73,34 @@ func ExportTickets(ctx context.Context, db *gorm.DB, workspaceID uuid.UUID) ([]b
 	return writer.Bytes()
 }
 
-func formatRow(ticket *ticketRow) []string {
+// scanCells reads a row of ticketQuery. GORM's ScanRows would map the columns again for every row.
+func scanCells(rows *sql.Rows) ([]string, error) {
+	var (
+		number, title, costTotal, description   string
+		status                                  api.TicketStatus
+		priority                                api.Priority
+		category, site, asset, inventoryNo      sql.NullString
+		assignee, creator, currency, resolution sql.NullString
+		createdAt, updatedAt, closedAt          sql.NullTime
+	)
+	err := rows.Scan(
+		&number, &title, &status, &priority,
+		&category, &site, &asset, &inventoryNo, &assignee, &creator,
+		&createdAt, &updatedAt, &closedAt,
+		&costTotal, &currency, &description, &resolution,
+	)
 	return []string{
-		strconv.Itoa(ticket.Number), ticket.Title, statusLabels[ticket.Status], priorityLabels[ticket.Priority],
-		ticket.CategoryName, ticket.SiteName, ticket.AssetName, ticket.InventoryNo, ticket.AssigneeName, ticket.CreatorName,
-		formatTime(ticket.CreatedAt), formatTime(ticket.UpdatedAt), formatTime(ticket.ClosedAt),
-		model.FormatMoney(ticket.CostTotal), ticket.Currency, ticket.Description, ticket.Resolution,
-	}
+		number, title, statusLabels[status], priorityLabels[priority],
+		category.String, site.String, asset.String, inventoryNo.String, assignee.String, creator.String,
+		formatTime(createdAt), formatTime(updatedAt), formatTime(closedAt),
+		costTotal, currency.String, description, resolution.String,
+	}, err
 }
 
 // formatTime omits the "T" and the zone of RFC 3339, with which a spreadsheet would read the cell as text.
-func formatTime(instant time.Time) string {
-	if instant.IsZero() {
+func formatTime(instant sql.NullTime) string {
+	if !instant.Valid {
 		return ""
 	}
-	return instant.UTC().Format(time.DateTime)
+	return instant.Time.Format(time.DateTime)
 }
