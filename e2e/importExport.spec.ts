@@ -52,7 +52,7 @@ test('asks for the key column, the date order and a site', async ({
   await page.getByRole('radio', {name: 'Day first'}).click();
   await page.getByRole('button', {name: 'Site for 1 row without one'}).click();
   await pressInSheet(page, 'New site');
-  await fillFields(page, {Name: 'Depot', Code: 'DP'});
+  await fillFields(page, {'Site name': 'Depot', Code: 'DP'});
   await pressInSheet(page, 'Create');
   await getButton(page, 'Import 1 asset').click();
 

@@ -18,6 +18,7 @@ import (
 	"deskrover/server/internal/changefeed"
 	"deskrover/server/internal/httpapi"
 	"deskrover/server/internal/model"
+	"deskrover/server/internal/ticket"
 )
 
 // Users holds the accounts of the test logins. The seed creates the other members, who cannot sign in.
@@ -58,7 +59,7 @@ func newSeeder(db *gorm.DB, users Users) *seeder {
 	}
 	clock := func() time.Time { return s.startTime.Add(-time.Duration(s.currentAge)) }
 	s.writer = changefeed.NewWriter(db, changefeed.DiscardPublisher{}, clock)
-	s.Services = app.NewServices(app.Dependencies{DB: db, Clock: clock, Publisher: changefeed.DiscardPublisher{}, AssignmentNotifier: discardNotifier{}})
+	s.Services = app.NewServices(app.Dependencies{DB: db, Clock: clock, Publisher: changefeed.DiscardPublisher{}, AssignmentNotifier: ticket.DiscardNotifier{}})
 	return s
 }
 
@@ -80,11 +81,4 @@ func (s *seeder) createMissingUsers(displayNames []string) error {
 // formatDay returns the date that is dayOffset days from today.
 func (s *seeder) formatDay(dayOffset int) string {
 	return s.startTime.AddDate(0, 0, dayOffset).Format(time.DateOnly)
-}
-
-// discardNotifier sends no assignment mail for back-dated writes.
-type discardNotifier struct{}
-
-func (discardNotifier) NotifyAssignment(*changefeed.Transaction, *model.Ticket, model.User) error {
-	return nil
 }

@@ -15,7 +15,7 @@ import (
 func TestRowErrorNamesLineColumnAndValue(t *testing.T) {
 	t.Parallel()
 
-	result := previewFile(t, apitest.NewWorkspaceClient(t), "Devices\n\nAsset Tag,Name,Site\nA-1,Dock,HQ\n\na-1,Cable,HQ\n", nil)
+	result := previewFile(t, apitest.NewWorkspaceClient(t), "Devices\n\nAsset Tag,Name,Site\nA-1,Dock,HQ\n\na-1,Cable,HQ\n")
 
 	assert.Equal(t, []api.RowError{{
 		Line:      6,
@@ -54,7 +54,7 @@ func TestPreviewReportsFaultyCell(t *testing.T) {
 	}
 	for name, testCase := range cases {
 		t.Run(name, func(t *testing.T) {
-			result := previewFile(t, client, "Asset Tag,Name,Site,Serial,Contract,Status,Purchased,Price\n"+testCase.row, nil)
+			result := previewFile(t, client, "Asset Tag,Name,Site,Serial,Contract,Status,Purchased,Price\n"+testCase.row)
 
 			require.Equal(t, rowCounts{faulty: 1}, getRowCounts(result))
 			assert.Equal(t, testCase.expectedCode, result.RowErrors[0].Code)
@@ -65,7 +65,7 @@ func TestPreviewReportsFaultyCell(t *testing.T) {
 func TestPreviewReportsAnotherCurrencyInColumnName(t *testing.T) {
 	t.Parallel()
 
-	result := previewFile(t, apitest.NewWorkspaceClient(t), "Asset Tag,Name,Site,Price (USD)\nA-1,Dock,HQ,12.50\n", nil)
+	result := previewFile(t, apitest.NewWorkspaceClient(t), "Asset Tag,Name,Site,Price (USD)\nA-1,Dock,HQ,12.50\n")
 
 	assert.Equal(t, api.RowErrorCodeCurrencyMismatch, result.RowErrors[0].Code)
 }
@@ -73,7 +73,7 @@ func TestPreviewReportsAnotherCurrencyInColumnName(t *testing.T) {
 func TestPreviewCountsAllFaultyRowsAndListsTheFirstThousandErrors(t *testing.T) {
 	t.Parallel()
 
-	result := previewFile(t, apitest.NewWorkspaceClient(t), "Asset Tag,Name\n"+strings.Repeat(",Dock\n", 1200), nil)
+	result := previewFile(t, apitest.NewWorkspaceClient(t), "Asset Tag,Name\n"+strings.Repeat(",Dock\n", 1200))
 
 	assert.Equal(t, 1200, result.FaultyRowCount)
 	assert.Len(t, result.RowErrors, 1000)

@@ -56,7 +56,7 @@ func TestDryRunReturnsTheResultAndWritesNothing(t *testing.T) {
 	t.Parallel()
 	client := apitest.NewWorkspaceClient(t)
 
-	preview := previewFile(t, client, inventoryFile, nil)
+	preview := previewFile(t, client, inventoryFile)
 
 	assert.Empty(t, exportRows(t, client))
 	assert.Equal(t, preview, importFile(t, client, inventoryFile, nil))
@@ -71,6 +71,14 @@ func TestRepeatedImportChangesNothing(t *testing.T) {
 
 	assert.Equal(t, rowCounts{unchanged: 2}, getRowCounts(result))
 	assert.Equal(t, revision, client.PullChanges("").Revision)
+}
+
+func TestImportIgnoresRepeatedIdempotencyKey(t *testing.T) {
+	t.Parallel()
+	client := apitest.NewWorkspaceClient(t).WithIdempotencyKey("nightly")
+	importFile(t, client, inventoryFile, nil)
+
+	assert.Equal(t, rowCounts{unchanged: 2}, getRowCounts(importFile(t, client, inventoryFile, nil)))
 }
 
 func TestParallelImportsCreateEachRecordOnce(t *testing.T) {

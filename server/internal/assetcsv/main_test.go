@@ -46,9 +46,9 @@ func importFile(t *testing.T, client *apitest.Client, content string, options ap
 	return apitest.DecodeResponse[api.ImportResult](t, postFile(t, client, "/assets/import", content, options), http.StatusOK)
 }
 
-func previewFile(t *testing.T, client *apitest.Client, content string, options apitest.Body) api.ImportResult {
+func previewFile(t *testing.T, client *apitest.Client, content string) api.ImportResult {
 	t.Helper()
-	return apitest.DecodeResponse[api.ImportResult](t, postFile(t, client, "/assets/import?dryRun=true", content, options), http.StatusOK)
+	return apitest.DecodeResponse[api.ImportResult](t, postFile(t, client, "/assets/import?dryRun=true", content, nil), http.StatusOK)
 }
 
 func exportFile(t *testing.T, client *apitest.Client) string {

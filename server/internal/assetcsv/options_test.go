@@ -42,7 +42,7 @@ func TestSkippedRowCreatesNeitherAssetNorSite(t *testing.T) {
 func TestPreviewAsksForDateOrder(t *testing.T) {
 	t.Parallel()
 
-	result := previewFile(t, apitest.NewWorkspaceClient(t), fileWithAmbiguousDate, nil)
+	result := previewFile(t, apitest.NewWorkspaceClient(t), fileWithAmbiguousDate)
 
 	assert.Equal(t, "01/02/2024", result.AmbiguousDate.MustGet())
 }
@@ -88,7 +88,7 @@ func TestColumnMappingsOverrideRecognizedColumns(t *testing.T) {
 func TestPreviewListsColumnsWhenNoneIsRecognized(t *testing.T) {
 	t.Parallel()
 
-	result := previewFile(t, apitest.NewWorkspaceClient(t), "Numéro;Nom\nA-1;\nA-2;Portable\n", nil)
+	result := previewFile(t, apitest.NewWorkspaceClient(t), "Numéro;Nom\nA-1;\nA-2;Portable\n")
 
 	assert.Equal(t, []api.ImportColumn{{Name: "Numéro", SampleValue: "A-1"}, {Name: "Nom", SampleValue: "Portable"}}, result.Columns)
 	assert.Equal(t, api.ColumnMapping{Field: "inventoryNo", Column: nullable.NewNullNullable[string]()}, result.ColumnMappings[0])

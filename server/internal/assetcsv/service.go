@@ -58,7 +58,8 @@ func (s *Service) ImportAssets(ctx context.Context, actor changefeed.Actor, requ
 
 func (s *Service) writeImport(ctx context.Context, actor changefeed.Actor, source *importSource) (*importPlan, error) {
 	var plan *importPlan
-	err := changefeed.RunWriteWithoutResult(ctx, s.writer, actor, func(tx *changefeed.Transaction) (err error) {
+	// A replayed key would skip the plan. The import needs no key, because a repeat changes nothing.
+	err := changefeed.RunWriteWithoutResult(ctx, s.writer, actor.WithoutIdempotencyKey(), func(tx *changefeed.Transaction) (err error) {
 		if plan, err = loadPlan(tx.DB, tx.WorkspaceID, source); err != nil {
 			return err
 		}

@@ -33,8 +33,8 @@ func (r resource) getRecordPath() string {
 	return r.getListPath() + "/" + r.id.String()
 }
 
-func (r resource) renameRecord(client *apitest.Client, version int, name string) *apitest.Response {
-	return client.Patch(r.getRecordPath(), apitest.Body{"version": version, r.nameField: name})
+func (r resource) renameFirstVersion(client *apitest.Client, name string) *apitest.Response {
+	return client.Patch(r.getRecordPath(), apitest.Body{"version": 1, r.nameField: name})
 }
 
 // runForEachResource creates one record per resource, with the idempotency key "create <id>", and runs test on it.
@@ -62,7 +62,7 @@ func runForEachResource(t *testing.T, test func(t *testing.T, r resource)) {
 
 func TestUpdateAddsOneToTheVersion(t *testing.T) {
 	runForEachResource(t, func(t *testing.T, r resource) {
-		record := apitest.DecodeResponse[apitest.Body](t, r.renameRecord(r.client, 1, "Süd 🔌"), http.StatusOK)
+		record := apitest.DecodeResponse[apitest.Body](t, r.renameFirstVersion(r.client, "Süd 🔌"), http.StatusOK)
 
 		assert.EqualValues(t, 2, record["version"])
 		assert.Contains(t, string(r.client.Get(r.getListPath()).Body), "Süd 🔌")
@@ -71,9 +71,9 @@ func TestUpdateAddsOneToTheVersion(t *testing.T) {
 
 func TestUpdateWithStaleVersionReturnsTheCurrentRecord(t *testing.T) {
 	runForEachResource(t, func(t *testing.T, r resource) {
-		r.renameRecord(r.client, 1, "First edit")
+		r.renameFirstVersion(r.client, "First edit")
 
-		body := apitest.RequireError(t, r.renameRecord(r.client, 1, "Second edit"), http.StatusConflict, "stale_version")
+		body := apitest.RequireError(t, r.renameFirstVersion(r.client, "Second edit"), http.StatusConflict, "stale_version")
 
 		assert.Subset(t, *body.CurrentRecord, apitest.Body{r.nameField: "First edit", "version": 2.0})
 	})
@@ -82,9 +82,9 @@ func TestUpdateWithStaleVersionReturnsTheCurrentRecord(t *testing.T) {
 func TestRepeatedUpdateIsAppliedOnce(t *testing.T) {
 	runForEachResource(t, func(t *testing.T, r resource) {
 		client := r.client.WithIdempotencyKey(uuid.NewString())
-		r.renameRecord(client, 1, "Renamed")
+		r.renameFirstVersion(client, "Renamed")
 
-		record := apitest.DecodeResponse[apitest.Body](t, r.renameRecord(client, 1, "Renamed"), http.StatusOK)
+		record := apitest.DecodeResponse[apitest.Body](t, r.renameFirstVersion(client, "Renamed"), http.StatusOK)
 
 		assert.EqualValues(t, 2, record["version"])
 	})
@@ -111,7 +111,7 @@ func TestUpdateAppearsInTheFeed(t *testing.T) {
 	runForEachResource(t, func(t *testing.T, r resource) {
 		cursor := r.client.PullChanges("").NextCursor
 
-		r.renameRecord(r.client, 1, "Renamed")
+		r.renameFirstVersion(r.client, "Renamed")
 
 		assert.Contains(t, string(r.client.Get("/changes?cursor="+cursor).Body), "Renamed")
 	})
@@ -131,7 +131,7 @@ func TestRecordIsNotReachableThroughAnotherWorkspace(t *testing.T) {
 	runForEachResource(t, func(t *testing.T, r resource) {
 		otherClient := r.client.CreateWorkspace("Other")
 
-		apitest.RequireError(t, r.renameRecord(otherClient, 1, "Renamed"), http.StatusNotFound, "not_found")
+		apitest.RequireError(t, r.renameFirstVersion(otherClient, "Renamed"), http.StatusNotFound, "not_found")
 		apitest.RequireError(t, otherClient.Delete(r.getRecordPath()), http.StatusNotFound, "not_found")
 		assert.JSONEq(t, `{"items": [], "nextCursor": null}`, string(otherClient.Get(r.getListPath()).Body))
 	})
