@@ -8,11 +8,13 @@ import {textStyles, type TextVariant} from '../../config/typography';
 interface Props extends TextProps {
   variant?: TextVariant;
   color?: ColorToken;
+  'aria-live'?: 'polite';
 }
 
 export function Typography({
   variant = 'body',
   color = 'onSurface',
+  'aria-live': liveRegion,
   style,
   ...textProps
 }: Props): ReactElement {
@@ -20,6 +22,8 @@ export function Typography({
   return (
     <Text
       {...textProps}
+      // React Native's Text ignores `aria-live`.
+      accessibilityLiveRegion={liveRegion}
       style={[styles.text, textStyles[variant], {color: colors[color]}, style]}
     />
   );

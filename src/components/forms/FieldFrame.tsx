@@ -3,6 +3,7 @@ import {StyleSheet, View} from 'react-native';
 
 import {Icon} from '../content/Icon';
 import {Typography} from '../content/Typography';
+import {useVoiceOverAnnouncement} from '../states/useVoiceOverAnnouncement';
 import {useErrorReveal} from './useErrorReveal';
 
 export interface FieldProps {
@@ -19,6 +20,7 @@ export function FieldFrame({
   children,
 }: FieldProps & {children: ReactNode}): ReactElement {
   const fieldRef = useErrorReveal(Boolean(error));
+  useVoiceOverAnnouncement(error && `${label}: ${error}`);
   return (
     <View ref={fieldRef} collapsable={false} style={styles.field}>
       <Typography variant="secondaryBold">{label}</Typography>

@@ -22,7 +22,8 @@ export function SwitchField({
       subtitle={description}
       action={
         <Switch
-          aria-label={label}
+          // React Native's Switch ignores `aria-label`.
+          accessibilityLabel={label}
           hitSlop={12}
           value={value}
           onValueChange={onChange}

@@ -8,6 +8,7 @@ import {Icon, type IconName} from '../content/Icon';
 import {Typography} from '../content/Typography';
 import type {Action} from '../controls/Action';
 import {TextLink} from '../controls/TextLink';
+import {useVoiceOverAnnouncement} from './useVoiceOverAnnouncement';
 
 interface Props {
   tone: Tone;
@@ -27,12 +28,14 @@ export function Notice({
 }: Props): ReactElement {
   const colors = useThemeColors();
   const {foreground, background} = toneTokens[tone];
+  const isError = tone === 'error';
+  useVoiceOverAnnouncement(isError ? [title, message].join(' ') : undefined);
   return (
     <View style={[styles.notice, {backgroundColor: colors[background]}]}>
       <Icon name={icon} size={19} color={foreground} />
       <View style={styles.body}>
         <Typography
-          role={tone === 'error' ? 'alert' : undefined}
+          role={isError ? 'alert' : undefined}
           aria-live="polite"
           variant="secondary"
           color={foreground}>
