@@ -6,6 +6,7 @@ import {
 } from 'react-native-keyboard-controller';
 
 import {MAX_CONTENT_WIDTH, spacing} from '../../config/metrics';
+import {useIsShortWindow} from './panes';
 import {type RefreshState, useRefreshControl} from './useRefreshControl';
 import {RevealViewContext, useScrollReveal} from './useScrollReveal';
 
@@ -35,11 +36,13 @@ export function ScrollBody({
   const ownScrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const ref = scrollRef ?? ownScrollRef;
   const {contentRef, scrollProps, revealView} = useScrollReveal(ref);
+  const fieldMargin = useIsShortWindow() ? 0 : FOCUSED_FIELD_MARGIN;
   return (
     <KeyboardAwareScrollView
       {...scrollProps}
       ref={ref}
-      bottomOffset={footerHeight + FOCUSED_FIELD_MARGIN}
+      bottomOffset={footerHeight + fieldMargin}
+      keyboardDismissMode="interactive"
       keyboardShouldPersistTaps="handled"
       refreshControl={refreshControl}
       contentContainerStyle={styles.container}>

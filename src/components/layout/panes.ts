@@ -4,6 +4,7 @@ import {useWindowDimensions} from 'react-native';
 import {LIST_PANE_WIDTH, TWO_PANE_MIN_SIZE} from '../../config/metrics';
 
 const MIN_DETAIL_COLUMNS_WIDTH = 700;
+const MAX_SHORT_WINDOW_HEIGHT = 480;
 
 export type Pane = 'single' | 'list' | 'detail';
 
@@ -12,6 +13,11 @@ export const PaneContext = createContext<Pane>('single');
 export function useIsTwoPane(): boolean {
   const {width, height} = useWindowDimensions();
   return width >= TWO_PANE_MIN_SIZE.width && height >= TWO_PANE_MIN_SIZE.height;
+}
+
+/** True on a phone in landscape, where the keyboard leaves room for a single field. */
+export function useIsShortWindow(): boolean {
+  return useWindowDimensions().height <= MAX_SHORT_WINDOW_HEIGHT;
 }
 
 export function useHasDetailColumns(): boolean {

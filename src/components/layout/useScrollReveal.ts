@@ -1,5 +1,6 @@
 import {createContext, type RefObject, useCallback, useRef} from 'react';
 import type {ScrollView, ScrollViewProps, View} from 'react-native';
+import {KeyboardController} from 'react-native-keyboard-controller';
 import {useReducedMotion} from 'react-native-reanimated';
 
 import {spacing} from '../../config/metrics';
@@ -35,7 +36,10 @@ export function useScrollReveal(
       });
       view.measureLayout(contentRef.current, (_left, top, _width, height) => {
         const {offset, height: viewportHeight} = viewport.current;
-        if (top < offset || top + height > offset + viewportHeight) {
+        // The keyboard covers the scroll view without resizing it.
+        const visibleHeight =
+          viewportHeight - KeyboardController.state().height;
+        if (top < offset || top + height > offset + visibleHeight) {
           scrollRef.current?.scrollTo({
             y: Math.max(0, top - spacing.gutter),
             animated,

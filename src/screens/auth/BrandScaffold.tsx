@@ -5,6 +5,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {Card} from '../../components/content/Card';
 import {Typography} from '../../components/content/Typography';
+import {useIsShortWindow} from '../../components/layout/panes';
 import {spacing} from '../../config/metrics';
 import {BrandHeader} from './BrandHeader';
 import {VersionLabel} from './VersionLabel';
@@ -20,10 +21,11 @@ interface Props {
 /** The layout of the screens before sign-in: the brand, then one card. */
 export function BrandScaffold({title, children}: Props): ReactElement {
   const {bottom} = useSafeAreaInsets();
+  const isShortWindow = useIsShortWindow();
   return (
     <KeyboardAwareScrollView
       bounces={false}
-      bottomOffset={KEYBOARD_CLEARANCE}
+      bottomOffset={isShortWindow ? KEYBOARD_CLEARANCE / 2 : KEYBOARD_CLEARANCE}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[
         styles.content,
