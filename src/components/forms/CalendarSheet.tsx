@@ -6,6 +6,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {spacing} from '../../config/metrics';
 import {useThemeColors} from '../../config/theme';
 import type {SheetProps} from '../sheets/BottomSheet';
+import {useOpenSheetCount} from '../sheets/openSheetCount';
 import {SheetHeading} from '../sheets/SheetHeading';
 import {sheetStyles} from '../sheets/sheetStyles';
 
@@ -28,6 +29,7 @@ export function CalendarSheet({
   const colors = useThemeColors();
   const {top, bottom} = useSafeAreaInsets();
   const animationType = useReducedMotion() ? 'none' : 'fade';
+  useOpenSheetCount(isOpen);
   return (
     <Modal
       transparent

@@ -8,6 +8,7 @@ import {Button, Modal} from 'react-native';
 
 import {pressButton} from '../../../test/interactions';
 import {ConfirmPrompt} from './ConfirmPrompt';
+import {hasOpenSheet} from './openSheetCount';
 import {useSheet} from './useSheet';
 
 function PromptHost({onConfirm}: {onConfirm: () => void}) {
@@ -55,6 +56,15 @@ test('closes without the action on Android back', async () => {
 
   await waitFor(() => expect(isPromptMounted()).toBe(false));
   expect(onConfirm).not.toHaveBeenCalled();
+});
+
+test('counts as open until it is dismissed', async () => {
+  await openPrompt();
+  expect(hasOpenSheet()).toBe(true);
+
+  await pressButton('Cancel');
+
+  expect(hasOpenSheet()).toBe(false);
 });
 
 test('shows again if it is reopened while closing', async () => {

@@ -1,12 +1,13 @@
 import {type ReactElement, type ReactNode, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
-import ActionSheet, {ScrollView} from 'react-native-actions-sheet';
+import ActionSheet from 'react-native-actions-sheet';
 
 import {spacing} from '../../config/metrics';
 import {useThemeColors} from '../../config/theme';
 import type {Action} from '../controls/Action';
 import {RevealViewContext} from '../layout/useScrollReveal';
 import {SheetHeading} from './SheetHeading';
+import {SheetLayout} from './SheetLayout';
 import {sheetStyles} from './sheetStyles';
 import {type SheetProps, useSheetPresence} from './useSheetPresence';
 
@@ -35,17 +36,14 @@ export function BottomSheet({
   ...sheetProps
 }: Props): ReactElement {
   const colors = useThemeColors();
-  const bindings = useSheetPresence(sheetProps);
+  const {key, ...bindings} = useSheetPresence(sheetProps);
   // ActionSheet positions itself only when its own size changes, which a rotation
   // need not cause. So each layout of the window alters the padding by one unit.
   const [windowLayoutCount, setWindowLayoutCount] = useState(0);
   const paddingBottom = spacing.card + (windowLayoutCount % 2);
-  // A field in the sheet must not scroll the screen behind it.
-  const content = (
-    <RevealViewContext value={null}>{children}</RevealViewContext>
-  );
   return (
     <ActionSheet
+      key={key}
       {...bindings}
       gestureEnabled
       disableElevation
@@ -66,21 +64,17 @@ export function BottomSheet({
       <View
         onAccessibilityEscape={sheetProps.onDismiss}
         style={[styles.body, {paddingBottom}]}>
-        {title !== undefined && (
-          <SheetHeading title={title} subtitle={subtitle} action={action} />
-        )}
-        {isScrollable ? (
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[sheetStyles.gutter, styles.stack]}>
-            {content}
-          </ScrollView>
-        ) : (
-          <View style={[sheetStyles.gutter, styles.stack, styles.shrinkable]}>
-            {content}
-          </View>
-        )}
-        {footer ? <View style={sheetStyles.gutter}>{footer}</View> : null}
+        <SheetLayout
+          isScrollable={isScrollable}
+          heading={
+            title !== undefined && (
+              <SheetHeading title={title} subtitle={subtitle} action={action} />
+            )
+          }
+          footer={footer}>
+          {/* A field in the sheet must not scroll the screen behind it. */}
+          <RevealViewContext value={null}>{children}</RevealViewContext>
+        </SheetLayout>
       </View>
     </ActionSheet>
   );
@@ -94,6 +88,4 @@ const styles = StyleSheet.create({
     paddingTop: spacing.field,
   },
   windowOverlay: {...StyleSheet.absoluteFill, pointerEvents: 'none'},
-  stack: {gap: spacing.field},
-  shrinkable: {flexShrink: 1},
 });

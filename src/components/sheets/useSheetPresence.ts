@@ -8,6 +8,8 @@ import {
 import {Keyboard} from 'react-native';
 import type {ActionSheetRef} from 'react-native-actions-sheet';
 
+import {useOpenSheetCount} from './openSheetCount';
+
 /** iOS dismisses a modal's view controller a few frames after React unmounts it. */
 const MODAL_DISMISS_DELAY_MS = 60;
 
@@ -20,6 +22,7 @@ export interface SheetProps {
 }
 
 interface ActionSheetBindings {
+  key: number;
   ref: RefObject<ActionSheetRef | null>;
   onRequestClose: () => boolean;
   onClose: () => void;
@@ -38,6 +41,7 @@ export function useSheetPresence({
   const [closeCount, setCloseCount] = useState(0);
   const notifyDismiss = useEffectEvent(onDismiss);
   const notifyClosed = useEffectEvent(() => onClosed?.());
+  useOpenSheetCount(isOpen);
 
   // `closeCount` shows a sheet again that was reopened during its closing animation.
   useEffect(() => {
@@ -64,6 +68,9 @@ export function useSheetPresence({
   }, [closeCount]);
 
   return {
+    // ActionSheet keeps the start point of its first swipe. After one on the handle,
+    // scrolling a list back up would drag the sheet, so each close remounts it.
+    key: closeCount,
     ref,
     onRequestClose: () => {
       setDismissCount(count => count + 1);
