@@ -103,6 +103,18 @@ test('scrolling pages older closed tickets from the server', async ({
   expect(pageUrls.size).toBe(4);
 });
 
+test('a search after scrolling to the end starts at its first match', async ({
+  seededDevice: {page},
+}) => {
+  await scrollToTicket(page, OLDEST_TICKET_TITLE);
+
+  await searchTickets(page, 'printer');
+
+  await expect(
+    getTicketRow(page, 'Printer jam on second floor'),
+  ).toBeInViewport({ratio: 1});
+});
+
 test('an older closed ticket is found on the server, and then opens offline', async ({
   seededDevice,
 }) => {

@@ -23,6 +23,9 @@ test('ticket list and its filters', async ({seededDevice: {page}}) => {
   await captureScreen(page, 'tickets-filter-assignee');
   await page.getByRole('tab', {name: 'Created'}).click();
   await captureScreen(page, 'tickets-filter-created');
+  await getButton(page, 'Dates: Choose').click();
+  await captureScreen(page, 'tickets-filter-calendar');
+  await getButton(page, 'Done').click();
   await page.getByRole('tab', {name: 'Site'}).click();
   await page.getByRole('radio', {name: 'Warehouse'}).click();
   await captureScreen(page, 'tickets-filter-site');

@@ -2,14 +2,7 @@ import {getTicketKeys} from './ticketKeys';
 import type {ListedTicket} from './ticketKeys';
 import {PRIORITIES} from './ticketPriority';
 
-export const TICKET_SORT_ORDERS = [
-  'updated',
-  'priority',
-  'newest',
-  'oldest',
-] as const;
-
-export type TicketSortOrder = (typeof TICKET_SORT_ORDERS)[number];
+export type TicketSortOrder = 'updated' | 'priority' | 'newest' | 'oldest';
 
 export const TICKET_SORT_LABELS: Record<TicketSortOrder, string> = {
   updated: 'Last updated',
@@ -28,7 +21,9 @@ function getSortValue(ticket: ListedTicket, order: TicketSortOrder): number {
     case 'updated':
       return updatedAtMs;
     case 'priority':
-      return PRIORITIES.indexOf(ticket.priority) * PRIORITY_WEIGHT + updatedAtMs;
+      return (
+        PRIORITIES.indexOf(ticket.priority) * PRIORITY_WEIGHT + updatedAtMs
+      );
     case 'newest':
       return createdAtMs;
     case 'oldest':
@@ -56,5 +51,7 @@ export function sortTickets<Item extends ListedTicket>(
 ): Item[] {
   const unclosedTickets = tickets.filter(({status}) => status !== 'closed');
   const closedTickets = tickets.filter(({status}) => status === 'closed');
-  return sortByOrder(unclosedTickets, order).concat(sortByOrder(closedTickets, 'updated'));
+  return sortByOrder(unclosedTickets, order).concat(
+    sortByOrder(closedTickets, 'updated'),
+  );
 }

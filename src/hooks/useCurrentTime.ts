@@ -1,18 +1,26 @@
 import {useEffect, useState} from 'react';
 
-const UPDATE_INTERVAL_MS = 30_000;
+const RESOLUTION_MS = 30_000;
 
-/** Milliseconds since the epoch, updated often enough for a text such as "4 min ago". */
+function getRoundedTime(): number {
+  return Math.floor(Date.now() / RESOLUTION_MS) * RESOLUTION_MS;
+}
+
+/**
+ * Milliseconds since the epoch, for a text such as "4 min ago". The value is rounded
+ * down, so that components that mounted at different times agree.
+ */
 export function useCurrentTime(): number {
-  const [currentTime, setCurrentTime] = useState(Date.now);
+  const [currentTime, setCurrentTime] = useState(getRoundedTime);
 
   useEffect(() => {
-    const timer = setInterval(
-      () => setCurrentTime(Date.now()),
-      UPDATE_INTERVAL_MS,
+    const nextTime = currentTime + RESOLUTION_MS;
+    const timer = setTimeout(
+      () => setCurrentTime(Math.max(nextTime, getRoundedTime())),
+      nextTime - Date.now(),
     );
-    return () => clearInterval(timer);
-  }, []);
+    return () => clearTimeout(timer);
+  }, [currentTime]);
 
   return currentTime;
 }

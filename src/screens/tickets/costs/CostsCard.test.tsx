@@ -1,4 +1,9 @@
-import {act, screen, waitFor} from '@testing-library/react-native';
+import {
+  act,
+  fireEventAsync,
+  screen,
+  waitFor,
+} from '@testing-library/react-native';
 
 import {buildCostLine} from '../../../../test/factories';
 import {fillField, pressButton} from '../../../../test/interactions';
@@ -47,6 +52,19 @@ test("a new line takes the ticket's currency and raises its total", async () => 
 
   await waitFor(() => expect(getServerTicket().costTotal).toBe('30.00'));
   expect(screen.getByText('30.00 CHF')).toBeOnTheScreen();
+});
+
+test('a second tap while the sheet closes has no effect', async () => {
+  const {server} = await renderTicketDetail();
+  await fillCostSheet('1', '5');
+  const saveButton = screen.getByRole('button', {name: 'Save cost'});
+
+  await fireEventAsync.press(saveButton);
+  await fireEventAsync.press(saveButton);
+  await pressButton('Add cost');
+
+  expect(server.listRequests('POST /costs')).toHaveLength(1);
+  expect(screen.queryByText('Enter a price.')).toBeNull();
 });
 
 test('deleting the last line asks first and frees the currency', async () => {

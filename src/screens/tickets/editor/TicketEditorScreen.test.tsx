@@ -71,6 +71,14 @@ test('a short title gets a message and is not sent', async () => {
   expect(server.listRequests('POST /tickets')).toEqual([]);
 });
 
+test('a pasted line break becomes a space in the title', async () => {
+  await renderNewTicket();
+
+  await fillField('Title', 'VPN\r\ndown');
+
+  expect(screen.getByLabelText('Title')).toHaveProp('value', 'VPN down');
+});
+
 test('choosing an asset fills an empty site', async () => {
   await renderNewTicket();
 

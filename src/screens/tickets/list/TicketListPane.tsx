@@ -8,7 +8,7 @@ import {useTicketList} from '../../../hooks/useTicketList';
 import {useTicketListView} from '../../../hooks/useTicketListView';
 import {useWorkspaceNavigation} from '../../../navigation/useWorkspaceNavigation';
 import {SyncBanner} from '../../sync/SyncBanner';
-import {OlderTicketsFooter} from '../OlderTicketsFooter';
+import {OlderTicketsStatus} from '../OlderTicketsStatus';
 import {TicketRow} from '../TicketRow';
 import {QuickFilters} from './QuickFilters';
 import {StatusFilter} from './StatusFilter';
@@ -79,13 +79,13 @@ export function TicketListPane({
         ListEmptyComponent={
           <TicketListPlaceholder
             isWorkspaceEmpty={isWorkspaceEmpty}
-            isSearchingServer={paging.status === 'loading'}
+            paging={paging}
             onCreate={createTicket}
             onClearFilters={() => updateView(EMPTY_TICKET_FILTER)}
           />
         }
         ListFooterComponent={
-          hasLoaded ? <OlderTicketsFooter {...paging} /> : null
+          tickets.length > 0 ? <OlderTicketsStatus {...paging} /> : null
         }
       />
     </ScreenScaffold>

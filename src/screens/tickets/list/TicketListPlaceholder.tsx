@@ -3,11 +3,13 @@ import type {ReactElement} from 'react';
 import {EmptyState} from '../../../components/states/EmptyState';
 import {ListSkeleton} from '../../../components/states/ListSkeleton';
 import {NoResultsState} from '../../../components/states/NoResultsState';
+import type {Paging} from '../../../hooks/queries/useClosedTickets';
 import {CachedContent} from '../../records/CachedContent';
+import {OlderTicketsStatus} from '../OlderTicketsStatus';
 
 interface Props {
   isWorkspaceEmpty: boolean;
-  isSearchingServer: boolean;
+  paging: Paging;
   onCreate: () => void;
   onClearFilters: () => void;
 }
@@ -15,7 +17,7 @@ interface Props {
 /** What the ticket list shows while it has no rows. */
 export function TicketListPlaceholder({
   isWorkspaceEmpty,
-  isSearchingServer,
+  paging,
   onCreate,
   onClearFilters,
 }: Props): ReactElement {
@@ -36,7 +38,16 @@ export function TicketListPlaceholder({
   return (
     <CachedContent
       skeleton={skeleton}
-      empty={isSearchingServer ? skeleton : emptyState}
+      empty={
+        paging.status === 'loading' ? (
+          skeleton
+        ) : (
+          <>
+            <OlderTicketsStatus {...paging} />
+            {emptyState}
+          </>
+        )
+      }
     />
   );
 }

@@ -36,7 +36,7 @@ function createServer(): FakeServer {
     buildTicket({
       ...ticket,
       number: index + 1,
-      updatedAt: new Date(Date.now() - (index + 1) * 3_600_000).toISOString(),
+      updatedAt: new Date(Date.now() - (index + 1.5) * 3_600_000).toISOString(),
     }),
   );
   return new FakeServer({tickets, sites: [warehouse]});

@@ -7,9 +7,9 @@ import {Notice} from '../../components/states/Notice';
 import {spacing} from '../../config/metrics';
 import type {Paging} from '../../hooks/queries/useClosedTickets';
 
-export function OlderTicketsFooter({status, loadMore}: Paging): ReactElement {
+export function OlderTicketsStatus({status, loadMore}: Paging): ReactElement {
   return (
-    <View style={styles.footer}>
+    <View style={styles.container}>
       {status === 'loading' && (
         <ActivityIndicator aria-label="Loading older closed tickets" />
       )}
@@ -39,4 +39,4 @@ export function OlderTicketsFooter({status, loadMore}: Paging): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({footer: {paddingTop: spacing.cardGap}});
+const styles = StyleSheet.create({container: {paddingTop: spacing.cardGap}});
