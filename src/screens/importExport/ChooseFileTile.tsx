@@ -3,21 +3,13 @@ import {StyleSheet} from 'react-native';
 
 import {Icon} from '../../components/content/Icon';
 import {Typography} from '../../components/content/Typography';
-import {OpacityPressable} from '../../components/controls/OpacityPressable';
-import {radii, spacing} from '../../config/metrics';
-import {useThemeColors} from '../../config/theme';
+import {DashedTile} from '../../components/controls/DashedTile';
+import {spacing} from '../../config/metrics';
 import {IMPORT_LIMITS_TEXT} from '../../utils/importText';
 
 export function ChooseFileTile({onPress}: {onPress: () => void}): ReactElement {
-  const colors = useThemeColors();
   return (
-    <OpacityPressable
-      aria-label="Choose CSV file"
-      onPress={onPress}
-      style={[
-        styles.tile,
-        {backgroundColor: colors.primaryContainer, borderColor: colors.primary},
-      ]}>
+    <DashedTile label="Choose CSV file" onPress={onPress} style={styles.tile}>
       <Icon name="file-upload-outline" size={36} color="primary" />
       <Typography variant="bodyBold" color="primary" style={styles.text}>
         Choose CSV file
@@ -28,18 +20,11 @@ export function ChooseFileTile({onPress}: {onPress: () => void}): ReactElement {
         style={styles.text}>
         Up to {IMPORT_LIMITS_TEXT}
       </Typography>
-    </OpacityPressable>
+    </DashedTile>
   );
 }
 
 const styles = StyleSheet.create({
-  tile: {
-    alignItems: 'center',
-    gap: 2,
-    padding: 1.5 * spacing.gutter,
-    borderWidth: 1,
-    borderStyle: 'dashed',
-    borderRadius: radii.control,
-  },
+  tile: {padding: 1.5 * spacing.gutter},
   text: {textAlign: 'center'},
 });
