@@ -28,11 +28,21 @@ function findInsertionIndex<Item>(entries: Entry<Item>[], key: string): number {
 export function createIncrementalSort<Item>(
   getKey: (item: Item) => string,
 ): (items: readonly Item[]) => Item[] {
+  let previousItems: readonly Item[] = [];
   let entries: Entry<Item>[] = [];
 
   return items => {
-    const newItems = new Set(items);
-    entries = entries.filter(({item}) => newItems.delete(item));
+    // Most items keep their index, which keeps both sets small.
+    const newItems = new Set(
+      items.filter((item, index) => item !== previousItems[index]),
+    );
+    const removedItems = new Set(
+      previousItems.filter(
+        (item, index) => item !== items[index] && !newItems.delete(item),
+      ),
+    );
+    previousItems = items;
+    entries = entries.filter(({item}) => !removedItems.has(item));
     const newEntries = Array.from(newItems, item => ({
       item,
       key: getKey(item),
