@@ -1,5 +1,6 @@
+import {useNavigation} from '@react-navigation/native';
 import {useFormik} from 'formik';
-import {useLayoutEffect, useState} from 'react';
+import {useEffect, useEffectEvent, useLayoutEffect, useState} from 'react';
 
 import {getChangedFields, hasFields} from '../domain/records';
 import type {
@@ -56,6 +57,7 @@ export function useDraftForm<
   {validate, onSubmit}: DraftFormHandlers<Values>,
 ): DraftForm<Values> {
   const runtime = useWorkspaceRuntime();
+  const navigation = useNavigation();
 
   function openForm({
     recordId,
@@ -97,6 +99,19 @@ export function useDraftForm<
     setForm(nextForm);
     formik.resetForm({values: nextForm.initialValues});
   }
+
+  // A second editor of the same draft can be opened on top of this one.
+  const reloadIfSuperseded = useEffectEvent(() => {
+    const {isSuperseded, isNew, recordId} = form.session;
+    if (isSuperseded()) {
+      restartSession(isNew ? source : {recordId});
+    }
+  });
+
+  useEffect(
+    () => navigation.addListener('focus', () => reloadIfSuperseded()),
+    [navigation],
+  );
 
   return {formik, session: form.session, restartSession};
 }

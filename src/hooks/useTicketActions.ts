@@ -1,5 +1,6 @@
 import {useMemo} from 'react';
 
+import {findDraft, getDraftKey} from '../stores/draftStore';
 import type {Sync} from '../sync/createSync';
 import {hasUnknownOutcome} from '../sync/outbox/Mutation';
 import type {CostFields, Mutation} from '../sync/outbox/Mutation';
@@ -13,6 +14,7 @@ import {useWorkspaceRuntime} from './useRuntime';
 export interface TicketActions {
   startTicket: () => void;
   assignToMe: () => void;
+  /** `body` is the text of the ticket's comment draft. */
   addComment: (body: string) => void;
   addCost: (fields: CostFields) => void;
   /** Needs a connection unless the line is unsent. Rejects with the request's error. */
@@ -52,7 +54,12 @@ function createTicketActions(sync: Sync, ticketId: string): TicketActions {
       ignoreRepeatedTap('start', () => writes.startTicket(ticketId)),
     assignToMe: () =>
       writes.editRecord('tickets', ticketId, {assigneeId: userId}),
-    addComment: body => writes.addComment(ticketId, body),
+    addComment(body) {
+      // The first of repeated taps removes the draft.
+      if (findDraft(sync.drafts, getDraftKey('comment', ticketId))) {
+        writes.addComment(ticketId, body);
+      }
+    },
     addCost: fields => writes.addCost(ticketId, fields),
     deleteCost: costId => deleteCost(sync, ticketId, costId),
     closeTicket: resolution =>

@@ -68,3 +68,14 @@ test('leaves no timer running after stop', async () => {
 
   expect(jest.getTimerCount()).toBe(0);
 });
+
+test('finds the server reachable again after one failed request that nothing repeats', async () => {
+  const {server, device} = await startScenario();
+  server.faults.dropRequest(/^GET \/tickets/);
+  await expect(device.sync.fetchTicket(ticket.id)).rejects.toThrow();
+  expect(device.connectionStore.getState().isServerReachable).toBe(false);
+
+  await jest.advanceTimersByTimeAsync(5_000);
+
+  expect(device.connectionStore.getState().isServerReachable).toBe(true);
+});

@@ -1,6 +1,8 @@
 import type {ConnectionState} from '../stores/connectionStore';
 import type {SyncContext} from './SyncContext';
 
+const REACHABILITY_CHECK_DELAY_MS = 5_000;
+
 interface SyncTasks {
   pullChanges: () => void;
   sendMutations: () => void;
@@ -20,6 +22,7 @@ export function createSyncTriggers(
 ): SyncTriggers {
   let isForeground = true;
   let uploadCount = 0;
+  let reachabilityTimer: ReturnType<typeof setTimeout> | undefined;
   let stopLiveUpdates: (() => void) | null = null;
 
   function restartTasks(): void {
@@ -32,14 +35,24 @@ export function createSyncTriggers(
     sendMutations();
   }
 
+  function handleReachabilityChange(isServerReachable: boolean): void {
+    clearTimeout(reachabilityTimer);
+    if (isServerReachable) {
+      sendMutations();
+    } else {
+      // The failed request may be one that nothing repeats, such as a thumbnail's.
+      reachabilityTimer = setTimeout(pullChanges, REACHABILITY_CHECK_DELAY_MS);
+    }
+  }
+
   function handleConnectionChange(
     state: ConnectionState,
     previousState: ConnectionState,
   ): void {
     if (state.isConnected !== previousState.isConnected) {
       restartTasks();
-    } else if (state.isServerReachable && !previousState.isServerReachable) {
-      sendMutations();
+    } else if (state.isServerReachable !== previousState.isServerReachable) {
+      handleReachabilityChange(state.isServerReachable);
     }
   }
 
@@ -61,6 +74,7 @@ export function createSyncTriggers(
     ];
     stopSignal.addEventListener('abort', () => {
       unsubscribeFunctions.forEach(unsubscribe => unsubscribe());
+      clearTimeout(reachabilityTimer);
       stopLiveUpdates?.();
     });
     // Also without a network, so that an empty cache shows an error and no endless skeleton.

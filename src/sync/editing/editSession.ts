@@ -30,6 +30,8 @@ export interface EditSession<R extends EditableResource = EditableResource> {
   restoredValues: FieldValues;
   /** Also call it when the editor appears: only a stored draft follows the user's accepted edits. */
   storeValues: (changedValues: FieldValues) => void;
+  /** Whether another screen has changed, saved or discarded the draft since `storeValues`. */
+  isSuperseded: () => boolean;
   /** Queues the `fields` that differ from `record`, and ends the session. */
   saveFields: (fields: FieldValues) => {recordId: string; mutationId: string};
   /** Ends the session. */
@@ -83,13 +85,13 @@ export function openEditSession<R extends EditableResource>(
     ? undefined
     : getLastKnownRecord(context, resource, draft);
   let hasEnded = false;
-  let wasStored = false;
+  let storedValues: FieldValues | undefined;
 
   function getDraft(): Draft {
     const currentDraft = findDraft(drafts, draft.key);
     if (currentDraft?.id === draft.id) {
       draft = currentDraft;
-    } else if (wasStored) {
+    } else if (storedValues) {
       // A second editor further up the navigation stack has used the draft's IDs.
       draft = {...createDraft(context, resource, recordId), base: draft.base};
     }
@@ -104,9 +106,10 @@ export function openEditSession<R extends EditableResource>(
     storeValues(values) {
       if (!hasEnded) {
         putDraft(drafts, {...getDraft(), values});
-        wasStored = true;
+        storedValues = values;
       }
     },
+    isSuperseded: () => findDraft(drafts, draft.key)?.values !== storedValues,
     saveFields(fields) {
       const {id, base, recordId: savedId} = getDraft();
       const operation: Operation = base

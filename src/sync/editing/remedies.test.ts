@@ -89,3 +89,14 @@ test('creates a deleted record again with all pending edits', async () => {
     {name: 'Core switch', notes: 'Fan replaced', status: 'in_use'},
   ]);
 });
+
+test('discarding a Close discards the Reopen behind it', async () => {
+  const {device} = await startScenario();
+  await device.setConnected(false);
+  device.sync.writes.closeTicket(ticket.id, 'Replaced roller');
+  device.sync.writes.reopenTicket(ticket.id);
+
+  discardMutation(device.sync, device.mutations[0]!.id);
+
+  expect(device.mutations).toEqual([]);
+});

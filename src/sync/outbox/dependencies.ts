@@ -62,11 +62,19 @@ export function listQueueEntries(
   });
 }
 
-/** Returns the other mutations that cannot succeed without `target`. Only a create has any. */
+/** Returns the other mutations that cannot succeed without `target`. */
 export function listDependents(
   mutations: readonly Mutation[],
   target: Mutation,
 ): Mutation[] {
+  if (target.kind === 'close') {
+    return mutations
+      .slice(mutations.findIndex(({id}) => id === target.id))
+      .filter(
+        ({kind, recordId}) => kind === 'reopen' && recordId === target.recordId,
+      )
+      .slice(0, 1);
+  }
   if (target.kind !== 'create') {
     return [];
   }
