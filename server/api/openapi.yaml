@@ -67,7 +67,9 @@ paths:
       operationId: createWorkspace
       summary: Create a workspace owned by the user
       description: >-
-        Repeating the request with the same `id` returns the user's existing workspace.
+        Repeating the request with the same `id` or key returns the user's existing workspace.
+      parameters:
+        - $ref: '#/components/parameters/IdempotencyKey'
       requestBody:
         required: true
         content:
@@ -915,6 +917,8 @@ paths:
     post:
       operationId: createFile
       summary: Start or resume an upload
+      parameters:
+        - $ref: '#/components/parameters/IdempotencyKey'
       requestBody:
         required: true
         content:

@@ -52,7 +52,8 @@ func (w *workspaceSeeder) createWorkspace(ctx context.Context) error {
 		return err
 	}
 	w.currentAge = w.data.Age
-	workspace, err := w.Workspaces.CreateWorkspace(ctx, w.userIDsByName[w.data.Owner], api.WorkspaceCreate{Name: w.data.Name})
+	owner := changefeed.Actor{UserID: w.userIDsByName[w.data.Owner]}
+	workspace, err := w.Workspaces.CreateWorkspace(ctx, owner, api.WorkspaceCreate{Name: w.data.Name})
 	if err != nil {
 		return err
 	}

@@ -40,9 +40,10 @@ func RequireError(t *testing.T, response *Response, expectedStatus int, expected
 	return body
 }
 
-// RequireFieldError requires a 422 response in which field alone violates a rule.
-func RequireFieldError(t *testing.T, response *Response, field, expectedRule string) {
+// RequireFieldError requires a 422 response in which field alone violates a rule, and returns its body.
+func RequireFieldError(t *testing.T, response *Response, field, expectedRule string) api.ErrorBody {
 	t.Helper()
 	body := RequireError(t, response, http.StatusUnprocessableEntity, api.ErrorCodeValidationFailed)
 	require.Equal(t, &map[string]string{field: expectedRule}, body.FieldErrors)
+	return body
 }

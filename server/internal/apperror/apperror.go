@@ -31,6 +31,12 @@ func (e *Error) Error() string {
 	return fmt.Sprintf("%s: %s", e.Code, e.Message)
 }
 
+// WithMessage replaces the message of e, and returns e.
+func (e *Error) WithMessage(format string, arguments ...any) *Error {
+	e.Message = fmt.Sprintf(format, arguments...)
+	return e
+}
+
 // New returns a rejection with a formatted message.
 func New(code api.ErrorCode, format string, arguments ...any) *Error {
 	return &Error{Code: code, Message: fmt.Sprintf(format, arguments...)}

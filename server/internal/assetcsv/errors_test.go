@@ -111,9 +111,35 @@ func TestImportRejectsFileAboveLimit(t *testing.T) {
 func TestImportRequiresFilePart(t *testing.T) {
 	t.Parallel()
 
-	response := postForm(t, apitest.NewWorkspaceClient(t), "/assets/import", map[string]string{"csv": inventoryFile})
+	response := postForm(t, apitest.NewWorkspaceClient(t), "/assets/import", map[string]string{"options": "{}"})
 
 	apitest.RequireFieldError(t, response, "file", "required")
+}
+
+func TestImportRejectsAMisspelledDryRun(t *testing.T) {
+	t.Parallel()
+
+	response := postFile(t, apitest.NewWorkspaceClient(t), "/assets/import?dryrun=true", inventoryFile, nil)
+
+	apitest.RequireFieldError(t, response, "dryrun", "unknown_field")
+}
+
+func TestImportRejectsDryRunAsAFormPart(t *testing.T) {
+	t.Parallel()
+
+	response := postForm(t, apitest.NewWorkspaceClient(t), "/assets/import", map[string]string{"file": inventoryFile, "dryRun": "true"})
+
+	apitest.RequireFieldError(t, response, "dryRun", "unknown_field")
+}
+
+func TestImportRejectsASecondFilePart(t *testing.T) {
+	t.Parallel()
+	client := apitest.NewWorkspaceClient(t).WithHeader("Content-Type", "multipart/form-data; boundary=b")
+	part := "--b\r\nContent-Disposition: form-data; name=file\r\n\r\n" + inventoryFile + "\r\n"
+
+	response := client.SendRequest(http.MethodPost, "/assets/import", []byte(part+part+"--b--\r\n"))
+
+	apitest.RequireFieldError(t, response, "file", "unique")
 }
 
 func TestImportRejectsBodyThatIsNotMultipart(t *testing.T) {

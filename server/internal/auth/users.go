@@ -27,8 +27,7 @@ func NormalizeEmail(text string) (string, bool) {
 		Email string `validate:"max=254,email"`
 	}{text}
 	err := validation.TrimAndValidate(&input)
-	// A quoted local part can hide another address or a line break, which mail servers read differently.
-	return model.FoldText(input.Email), err == nil && !strings.Contains(input.Email, `"`)
+	return model.FoldText(input.Email), err == nil
 }
 
 // NormalizeDisplayName returns a typed name on one line, and whether it is valid.

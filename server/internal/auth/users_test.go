@@ -8,7 +8,10 @@ import (
 )
 
 func TestNormalizeEmailRefusesInvalidAndQuotedAddresses(t *testing.T) {
-	for _, text := range []string{"", "admin", "a@example.test, b@example.test", `"a@other.test"@example.test`, strings.Repeat("a", 250) + "@example.test"} {
+	for _, text := range []string{
+		"", "admin", "m\xfcller@example.test", "a@example.test, b@example.test",
+		`"a@other.test"@example.test`, strings.Repeat("a", 250) + "@example.test",
+	} {
 		_, isValid := NormalizeEmail(text)
 
 		assert.False(t, isValid, text)

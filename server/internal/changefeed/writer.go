@@ -42,6 +42,15 @@ func (a Actor) WithoutIdempotencyKey() Actor {
 	return Actor{WorkspaceID: a.WorkspaceID, UserID: a.UserID}
 }
 
+// ResolveID is model.ResolveID for a create that is repeatable by its ID. It derives
+// a missing ID from the idempotency key, so that the key makes it repeatable too.
+func (a Actor) ResolveID(suppliedID *uuid.UUID) uuid.UUID {
+	if suppliedID == nil && a.IdempotencyKey != "" {
+		return uuid.NewSHA1(a.UserID, []byte(a.WorkspaceID.String()+a.IdempotencyKey))
+	}
+	return model.ResolveID(suppliedID)
+}
+
 // LoadFunc reads a record of a workspace, or returns a not_found rejection.
 type LoadFunc[T any] func(db *gorm.DB, workspaceID, id uuid.UUID) (*T, error)
 

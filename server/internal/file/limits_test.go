@@ -76,3 +76,21 @@ func TestUploadRejectedByAClosedTicketCompletesAfterReopen(t *testing.T) {
 
 	apitest.RequireStatus(t, fixture.CompleteFile(fileID), http.StatusOK)
 }
+
+func TestAssetTakesOnlyDocuments(t *testing.T) {
+	t.Parallel()
+	client := apitest.NewWorkspaceClient(t)
+	request := apitest.NewFileRequest(client.CreateAsset(nil).ID, api.FileKindDocument, "label.jpg", []byte("content"))
+	request.Kind = api.FileKindImage
+
+	apitest.RequireFieldError(t, client.Post("/files", request), "kind", "oneof=document")
+}
+
+func TestTicketTakesNoDocument(t *testing.T) {
+	t.Parallel()
+	fixture := newTicketFixture(t)
+	request := fixture.newRequest([]byte("content"))
+	request.Kind = api.FileKindDocument
+
+	apitest.RequireFieldError(t, fixture.Post("/files", request), "kind", "oneof=image attachment")
+}

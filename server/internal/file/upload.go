@@ -23,14 +23,11 @@ type Upload struct {
 
 // CreateFile starts an upload. For a known ID it returns that upload, so that a retry resumes.
 func (s *Service) CreateFile(ctx context.Context, actor changefeed.Actor, request api.FileCreate) (*Upload, error) {
-	if request.SizeBytes > MaxSizeBytes {
-		return nil, apperror.New(api.ErrorCodePayloadTooLarge, "sizeBytes is %d: the limit is %d", request.SizeBytes, MaxSizeBytes)
-	}
-	if request.SizeBytes < 1 {
-		return nil, apperror.NewFieldError("sizeBytes", "min=1")
+	if err := checkFileRequest(request); err != nil {
+		return nil, err
 	}
 	file := &model.File{
-		ID:          model.ResolveID(request.ID),
+		ID:          actor.ResolveID(request.ID),
 		WorkspaceID: actor.WorkspaceID,
 		ParentType:  request.ParentType,
 		ParentID:    request.ParentID,
@@ -89,6 +86,22 @@ func upsertChunk(ctx context.Context, connection gorm.ConnPool, chunk model.File
 	return err
 }
 
+func checkFileRequest(request api.FileCreate) error {
+	isDocument := request.Kind == api.FileKindDocument
+	switch {
+	case request.SizeBytes > MaxSizeBytes:
+		return apperror.New(api.ErrorCodePayloadTooLarge, "sizeBytes is %d: the limit is %d", request.SizeBytes, MaxSizeBytes)
+	case request.SizeBytes < 1:
+		return apperror.NewFieldError("sizeBytes", "min=1")
+	case request.ParentType == api.FileParentTypeAsset && !isDocument:
+		return apperror.NewFieldError("kind", "oneof=document")
+	case request.ParentType == api.FileParentTypeTicket && isDocument:
+		return apperror.NewFieldError("kind", "oneof=image attachment")
+	default:
+		return nil
+	}
+}
+
 func insertFile(tx *changefeed.Transaction, file *model.File) error {
 	if _, err := findWritableParent(tx, file); err != nil {
 		return err
@@ -110,9 +123,8 @@ func resumeUpload(db *gorm.DB, file *model.File, request api.FileCreate) (*Uploa
 
 func checkChunk(file *model.File, index, byteCount int) error {
 	if index < 0 || index >= file.ChunkCount {
-		rejection := apperror.NewFieldError("index", fmt.Sprintf("max=%d", file.ChunkCount-1))
-		rejection.Message = fmt.Sprintf("chunk index %d is out of range: chunkCount is %d", index, file.ChunkCount)
-		return rejection
+		return apperror.NewFieldError("index", fmt.Sprintf("max=%d", file.ChunkCount-1)).
+			WithMessage("chunk index %d is out of range: chunkCount is %d", index, file.ChunkCount)
 	}
 	if expectedByteCount := min(ChunkSizeBytes, file.SizeBytes-index*ChunkSizeBytes); byteCount != expectedByteCount {
 		return apperror.NewFieldError("data", fmt.Sprintf("len=%d", expectedByteCount))

@@ -39,6 +39,18 @@ func TestCreateFileWithAKnownIDListsTheReceivedChunks(t *testing.T) {
 	assert.Equal(t, []int{0, 2}, upload.ReceivedChunkIndexes)
 }
 
+func TestCreateFileWithARepeatedIdempotencyKeyResumesTheUpload(t *testing.T) {
+	t.Parallel()
+	fixture := newTicketFixture(t)
+	fixture.Client = fixture.WithIdempotencyKey("upload-log")
+	request := fixture.newRequest([]byte("content"))
+	request.ID = nil
+
+	fileID := fixture.CreateRecord("/files", request)
+
+	assert.Equal(t, fileID, fixture.resumeUpload(request).ID)
+}
+
 func TestCreateFileRejectsAKnownIDWithOtherContent(t *testing.T) {
 	t.Parallel()
 	fixture := newTicketFixture(t)

@@ -3,26 +3,14 @@ package httpapi
 import (
 	"strings"
 
-	"github.com/go-json-experiment/json"
-	"github.com/go-json-experiment/json/jsontext"
 	"github.com/gofiber/fiber/v3"
 
 	"deskrover/server/api"
 	"deskrover/server/internal/apperror"
-	"deskrover/server/internal/validation"
 )
 
 // maxJSONBodyBytes fits a chunk, which takes 955,736 bytes in base64.
 const maxJSONBodyBytes = 1 << 20
-
-func encodeJSON(value any) ([]byte, error) {
-	return json.Marshal(value, jsontext.AllowInvalidUTF8(true))
-}
-
-// decodeJSON turns an unpaired surrogate into U+FFFD, so that half an emoji does not reject a whole comment.
-func decodeJSON(data []byte, target any) error {
-	return json.Unmarshal(data, target, jsontext.AllowInvalidUTF8(true))
-}
 
 // checkRequestBody runs before decoding, because Fiber would also bind XML and
 // forms, and would decompress a body.
@@ -40,15 +28,16 @@ func checkRequestBody(c fiber.Ctx, next fiber.Handler) error {
 	if byteCount > maxJSONBodyBytes {
 		return apperror.New(api.ErrorCodePayloadTooLarge, "the body has %d bytes: the limit is %d", byteCount, maxJSONBodyBytes)
 	}
+	// An empty body may have any type. A route that needs a body then reports it as invalid JSON.
+	c.Request().Header.SetContentType(fiber.MIMEApplicationJSON)
 	return next(c)
 }
 
-// validateRequests trims and validates the parameters and the body of every operation.
-func validateRequests(next api.StrictHandlerFunc, _ string) api.StrictHandlerFunc {
-	return func(c fiber.Ctx, request any) (any, error) {
-		if err := validation.TrimAndValidate(request); err != nil {
-			return nil, err
-		}
-		return next(c, request)
+// restoreBindError returns the rejection of jsonBinder, which the generated code reduces to a 400 with its text.
+func restoreBindError(c fiber.Ctx, next fiber.Handler) error {
+	err := next(c)
+	if bindError, ok := c.Locals(bindErrorKey{}).(error); ok {
+		return bindError
 	}
+	return err
 }

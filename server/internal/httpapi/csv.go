@@ -7,6 +7,7 @@ import (
 	"io"
 	"mime"
 	"mime/multipart"
+	"slices"
 
 	"github.com/go-json-experiment/json"
 
@@ -56,13 +57,13 @@ func newCSVResponse(fileName string, content []byte) api.CsvFileTextCsvResponse 
 
 func parseImportForm(form *multipart.Reader) (assetcsv.ImportRequest, error) {
 	var request assetcsv.ImportRequest
-	parts, err := readFormParts(form)
+	parts, err := readFormParts(form, "file", "options")
 	if err != nil {
-		return request, apperror.New(api.ErrorCodeBadRequest, "the body is not valid multipart/form-data: %v", err)
+		return request, err
 	}
 	var hasFile bool
 	if request.Content, hasFile = parts["file"]; !hasFile {
-		return request, apperror.NewFieldError("file", "required")
+		return request, apperror.NewFieldError("file", ruleRequired)
 	}
 	if options, hasOptions := parts["options"]; hasOptions {
 		// An ignored, misspelled option would import other values than the caller intended.
@@ -73,8 +74,8 @@ func parseImportForm(form *multipart.Reader) (assetcsv.ImportRequest, error) {
 	return request, nil
 }
 
-// readFormParts returns the content of each part by its field name.
-func readFormParts(form *multipart.Reader) (map[string][]byte, error) {
+// readFormParts returns the content of each part by its name. It rejects a name that is repeated or not in knownNames.
+func readFormParts(form *multipart.Reader, knownNames ...string) (map[string][]byte, error) {
 	parts := map[string][]byte{}
 	for {
 		part, err := form.NextPart()
@@ -82,10 +83,21 @@ func readFormParts(form *multipart.Reader) (map[string][]byte, error) {
 			return parts, nil
 		}
 		if err != nil {
-			return nil, err
+			return nil, newMultipartError(err)
 		}
-		if parts[part.FormName()], err = io.ReadAll(part); err != nil {
-			return nil, err
+		name := part.FormName()
+		if !slices.Contains(knownNames, name) {
+			return nil, apperror.NewFieldError(name, ruleUnknownField)
+		}
+		if _, isRepeated := parts[name]; isRepeated {
+			return nil, apperror.NewFieldError(name, ruleUnique)
+		}
+		if parts[name], err = io.ReadAll(part); err != nil {
+			return nil, newMultipartError(err)
 		}
 	}
+}
+
+func newMultipartError(cause error) error {
+	return apperror.New(api.ErrorCodeBadRequest, "the body is not valid multipart/form-data: %v", cause)
 }

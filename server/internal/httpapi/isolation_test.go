@@ -27,13 +27,13 @@ func TestPathWithTheIDOfAnotherWorkspacesRecordIsNotFound(t *testing.T) {
 	require.NoError(t, north.Server.DB.Create(&model.FileThumbnail{FileID: fileID, Data: []byte("thumbnail")}).Error)
 	ticket := north.GetTicket(ticketID)
 	ticketPath, filePath := "/tickets/"+ticketID.String(), "/files/"+fileID.String()
-	body := apitest.Body{"version": 1, "resolution": "Restarted"}
+	body := apitest.Body{"version": 1}
 
 	for _, response := range []*apitest.Response{
 		south.Get(ticketPath),
 		south.Patch(ticketPath, body),
 		south.Post(ticketPath+"/start", body),
-		south.Post(ticketPath+"/close", body),
+		south.Post(ticketPath+"/close", apitest.Body{"version": 1, "resolution": "Restarted"}),
 		south.Post(ticketPath+"/reopen", body),
 		south.Delete("/costs/" + ticket.Costs[0].ID.String()),
 		south.Get(filePath + "/content"),

@@ -44,7 +44,6 @@ func NewRouter(options Options) *fiber.App {
 		WriteTimeout:       transferTimeout,
 		IdleTimeout:        idleTimeout,
 		JSONEncoder:        encodeJSON,
-		JSONDecoder:        decodeJSON,
 		ErrorHandler:       sendError,
 		TrustProxy:         true,
 		TrustProxyConfig:   fiber.TrustProxyConfig{Proxies: options.TrustedProxies},
@@ -53,6 +52,7 @@ func NewRouter(options Options) *fiber.App {
 		// Without this, every open connection keeps the buffers of its largest upload and download.
 		ReduceMemoryUsage: true,
 	})
+	router.RegisterCustomBinder(jsonBinder{})
 	handlers := &handler{Services: options.Services}
 
 	router.Use(requestid.New(), logRequests(options.Logger), recoverPanics(), setDefaultHeaders, setRequestTimeout)
@@ -67,7 +67,7 @@ func NewRouter(options Options) *fiber.App {
 	api.RegisterHandlersWithOptions(
 		router,
 		api.NewStrictHandler(handlers, []api.StrictMiddlewareFunc{validateRequests}),
-		api.FiberServerOptions{HandlerMiddlewares: []api.HandlerMiddlewareFunc{checkRequestBody}},
+		api.FiberServerOptions{HandlerMiddlewares: []api.HandlerMiddlewareFunc{checkRequestBody, restoreBindError}},
 	)
 	return router
 }

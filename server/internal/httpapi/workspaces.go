@@ -6,6 +6,8 @@ import (
 	"github.com/oapi-codegen/nullable"
 
 	"deskrover/server/api"
+	"deskrover/server/internal/changefeed"
+	"deskrover/server/internal/optional"
 	"deskrover/server/internal/workspace"
 )
 
@@ -21,7 +23,8 @@ func (h *handler) ListWorkspaces(ctx context.Context, _ api.ListWorkspacesReques
 }
 
 func (h *handler) CreateWorkspace(ctx context.Context, request api.CreateWorkspaceRequestObject) (api.CreateWorkspaceResponseObject, error) {
-	summary, err := h.Workspaces.CreateWorkspace(ctx, getPrincipal(ctx).UserID, *request.Body)
+	actor := changefeed.Actor{UserID: getPrincipal(ctx).UserID, IdempotencyKey: optional.GetOrDefault(request.Params.IdempotencyKey, "")}
+	summary, err := h.Workspaces.CreateWorkspace(ctx, actor, *request.Body)
 	if err != nil {
 		return nil, err
 	}

@@ -69,7 +69,7 @@ func TestTitleIsStoredUnchanged(t *testing.T) {
 	t.Parallel()
 	client := apitest.NewWorkspaceClient(t)
 
-	for _, title := range []string{"UPS 🔋 beeping", "Voltage <200 V, load >80", "R&D's plotter", `Share \\files\scans? @all`} {
+	for _, title := range []string{"UPS 🔋 beeping", "Voltage <200 V, load >80", "R&D's plotter", "Port\x00 7", `Share \\files\scans? @all`} {
 		assert.Equal(t, title, client.GetTicket(client.CreateTicket(title).ID).Title)
 	}
 }

@@ -48,8 +48,10 @@ func TestStatusTransitionsFollowTheSharedTable(t *testing.T) {
 				response = client.Patch(path, apitest.Body{"version": ticket.Version, "title": "Paper jam"})
 			case "assign":
 				response = client.Patch(path, apitest.Body{"version": ticket.Version, "assigneeId": adminID})
+			case "close":
+				response = client.Post(path+"/close", apitest.Body{"version": ticket.Version, "resolution": "Cleaned"})
 			default:
-				response = client.Post(path+"/"+testCase.Action, apitest.Body{"version": ticket.Version, "resolution": "Cleaned"})
+				response = client.Post(path+"/"+testCase.Action, apitest.Body{"version": ticket.Version})
 			}
 
 			if testCase.ExpectedStatus == nil {

@@ -19,6 +19,7 @@ var customRules = map[string]validator.Func{
 		value, ok := field.Field().Interface().(interface{ Valid() bool })
 		return ok && value.Valid()
 	},
+	"email":    isUnquotedEmail,
 	"date":     func(field validator.FieldLevel) bool { return model.Date(field.Field().String()).IsValid() },
 	"price":    func(field validator.FieldLevel) bool { return model.IsValidPrice(field.Field().String()) },
 	"quantity": func(field validator.FieldLevel) bool { return model.IsValidQuantity(field.Field().String()) },
@@ -26,6 +27,9 @@ var customRules = map[string]validator.Func{
 
 // structValidator is shared, because it caches the parsed tags of each type.
 var structValidator = newValidator()
+
+// builtInValidator has the rules that customRules replaces.
+var builtInValidator = validator.New()
 
 // TrimAndValidate trims the text that request, a generated API struct or a pointer to
 // one, holds behind pointers. It then returns a validation_failed rejection for violated tags.
@@ -45,12 +49,15 @@ func TrimAndValidate(request any) error {
 	return apperror.NewValidationError(fieldErrors)
 }
 
+// GetFieldName returns the name that a field of a generated API struct has in the contract.
+func GetFieldName(field reflect.StructField) string {
+	name, _, _ := strings.Cut(field.Tag.Get("json"), ",")
+	return name
+}
+
 func newValidator() *validator.Validate {
 	validate := validator.New()
-	validate.RegisterTagNameFunc(func(field reflect.StructField) string {
-		name, _, _ := strings.Cut(field.Tag.Get("json"), ",")
-		return name
-	})
+	validate.RegisterTagNameFunc(GetFieldName)
 	// A Nullable is a map, whose entries the length rules would count.
 	validate.RegisterCustomTypeFunc(func(field reflect.Value) any {
 		return optional.ToPointer(field.Interface().(nullable.Nullable[string]))
@@ -61,6 +68,12 @@ func newValidator() *validator.Validate {
 		}
 	}
 	return validate
+}
+
+// isUnquotedEmail refuses a quoted local part, which can hide another address or a line break.
+func isUnquotedEmail(field validator.FieldLevel) bool {
+	text := field.Field().String()
+	return builtInValidator.Var(text, "email") == nil && !strings.Contains(text, `"`)
 }
 
 func trimStrings(value reflect.Value) {
@@ -75,7 +88,7 @@ func trimStrings(value reflect.Value) {
 		}
 	case reflect.String:
 		if value.CanSet() {
-			value.SetString(trimText(value.String()))
+			value.SetString(model.TrimText(value.String()))
 		}
 	case reflect.Map:
 		if field, ok := value.Interface().(nullable.Nullable[string]); ok && value.CanSet() {
@@ -86,7 +99,7 @@ func trimStrings(value reflect.Value) {
 
 // trimNullable turns blank text into null, so that an empty optional field has one form.
 func trimNullable(field nullable.Nullable[string]) nullable.Nullable[string] {
-	text := optional.Map(optional.ToPointer(field), trimText)
+	text := optional.Map(optional.ToPointer(field), model.TrimText)
 	switch {
 	case text == nil:
 		return field
@@ -95,9 +108,4 @@ func trimNullable(field nullable.Nullable[string]) nullable.Nullable[string] {
 	default:
 		return nullable.NewNullableWithValue(*text)
 	}
-}
-
-// trimText also replaces invalid UTF-8, which a query string can carry and MySQL refuses.
-func trimText(text string) string {
-	return model.TrimText(strings.ToValidUTF8(text, "\uFFFD"))
 }

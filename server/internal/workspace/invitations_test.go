@@ -118,15 +118,22 @@ func TestOnlyOwnersManageInvitations(t *testing.T) {
 	}
 }
 
-func TestInvitationRefusesAMemberAndAnInvalidAddress(t *testing.T) {
+func TestInvitationRefusesAMember(t *testing.T) {
 	t.Parallel()
 	owner := apitest.NewWorkspaceClient(t)
 
-	memberResponse := owner.Post("/invitations", apitest.Body{"email": owner.User.Email, "role": "admin"})
-	invalidResponse := owner.Post("/invitations", apitest.Body{"email": "night.shift", "role": "admin"})
+	response := owner.Post("/invitations", apitest.Body{"email": owner.User.Email, "role": "admin"})
 
-	apitest.RequireError(t, memberResponse, http.StatusConflict, api.ErrorCodeAlreadyExists)
-	apitest.RequireFieldError(t, invalidResponse, "email", "email")
+	apitest.RequireError(t, response, http.StatusConflict, api.ErrorCodeAlreadyExists)
+}
+
+func TestInvitationRefusesAnAddressThatCannotSignUp(t *testing.T) {
+	t.Parallel()
+	owner := apitest.NewWorkspaceClient(t)
+
+	for _, email := range []string{"night.shift", `"a@other.test"@example.test`} {
+		apitest.RequireFieldError(t, owner.Post("/invitations", apitest.Body{"email": email, "role": "admin"}), "email", "email")
+	}
 }
 
 func TestRemovedMemberRejoinsWithTheNewRole(t *testing.T) {

@@ -29,11 +29,11 @@ func NewService(db *gorm.DB, writer *changefeed.Writer, clock changefeed.Clock) 
 	return &Service{db: db, writer: writer, clock: clock}
 }
 
-// CreateWorkspace creates a workspace that userID owns. If the supplied ID is
-// one of the user's workspaces, it returns that workspace.
-func (s *Service) CreateWorkspace(ctx context.Context, userID uuid.UUID, request api.WorkspaceCreate) (*Summary, error) {
+// CreateWorkspace creates a workspace that the actor, who has no WorkspaceID, owns.
+// For a repeated ID or idempotency key, it returns the existing workspace.
+func (s *Service) CreateWorkspace(ctx context.Context, actor changefeed.Actor, request api.WorkspaceCreate) (*Summary, error) {
 	workspace := model.Workspace{
-		ID:           model.ResolveID(request.ID),
+		ID:           actor.ResolveID(request.ID),
 		Name:         request.Name,
 		Currency:     defaultCurrency,
 		NextTicketNo: 1,
@@ -42,11 +42,11 @@ func (s *Service) CreateWorkspace(ctx context.Context, userID uuid.UUID, request
 		CreatedAt:    database.NormalizeTime(s.clock()),
 	}
 	db := s.db.WithContext(ctx)
-	err := db.Transaction(func(tx *gorm.DB) error { return insertWorkspace(tx, &workspace, userID) })
+	err := db.Transaction(func(tx *gorm.DB) error { return insertWorkspace(tx, &workspace, actor.UserID) })
 	if err != nil && !database.IsDuplicateKey(err) {
 		return nil, err
 	}
-	summary, err := FindSummary(db, workspace.ID, userID)
+	summary, err := FindSummary(db, workspace.ID, actor.UserID)
 	if apperror.HasCode(err, api.ErrorCodeWorkspaceNotFound) {
 		return nil, apperror.New(api.ErrorCodeAlreadyExists, "a workspace with id %s already exists", workspace.ID)
 	}

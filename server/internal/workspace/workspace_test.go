@@ -62,6 +62,16 @@ func TestCreateWorkspaceWithARepeatedIDCreatesOne(t *testing.T) {
 	assert.Len(t, listWorkspaces(t, client), 1)
 }
 
+func TestCreateWorkspaceWithARepeatedIdempotencyKeyCreatesOne(t *testing.T) {
+	t.Parallel()
+	client := apitest.NewServer(t).CreateUser("New Admin").WithIdempotencyKey("create-ops")
+
+	client.CreateWorkspace("Ops")
+	client.CreateWorkspace("Ops")
+
+	assert.Len(t, listWorkspaces(t, client), 1)
+}
+
 func TestCreateWorkspaceRejectsTheIDOfAnotherUsersWorkspace(t *testing.T) {
 	t.Parallel()
 	owner := apitest.NewWorkspaceClient(t)
