@@ -19,7 +19,7 @@ func TestMain(m *testing.M) {
 }
 
 // The seed's email addresses are unique, so its subtests share one run.
-func TestRun(t *testing.T) {
+func TestSeedCreatesWorkspacesWithAHistory(t *testing.T) {
 	server := apitest.NewServer(t)
 	owner, admin := server.CreateUser("Demo Owner"), server.CreateUser("Network Admin")
 	require.NoError(t, seed.Run(t.Context(), server.DB, seed.Users{Owner: owner.User, Admin: admin.User}))

@@ -1,4 +1,4 @@
-// Package app wires the services together from the dependencies that an entry point hands in.
+// Package app wires the services together from the dependencies that an entry point injects.
 package app
 
 import (

@@ -25,7 +25,7 @@ import (
 // shutdownTimeout exceeds the timeout of a request's handler.
 const shutdownTimeout = 20 * time.Second
 
-// ServerOptions holds what an entry point hands to Serve.
+// ServerOptions holds what an entry point passes to Serve.
 type ServerOptions struct {
 	DB         *gorm.DB
 	Logger     *slog.Logger

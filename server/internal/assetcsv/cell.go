@@ -69,10 +69,11 @@ func checkIdentifier(cell string) *cellError {
 
 // resolveName returns the ID of the record that cell names, or cell as newName if there is none.
 func resolveName(index *nameIndex, cell string) (id uuid.UUID, newName string, err *cellError) {
-	if id, err = index.findID(cell); id == uuid.Nil {
-		newName = cell
+	id, err = index.findID(cell)
+	if err == nil && id == uuid.Nil {
+		return uuid.Nil, cell, nil
 	}
-	return id, newName, err
+	return id, "", err
 }
 
 // findContract creates nothing, because a contract needs a vendor, a number and a start date.

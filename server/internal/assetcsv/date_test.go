@@ -64,7 +64,7 @@ func TestParseDateDoesNotGuessDateOrder(t *testing.T) {
 	require.Equal(t, api.RowErrorCodeAmbiguousDate, err.code)
 }
 
-func TestInferDateOrder(t *testing.T) {
+func TestInferDateOrderDecidesOnlyWhenOneOrderFitsEveryCell(t *testing.T) {
 	cases := map[string]struct {
 		cells                 []string
 		expectedOrder         api.DateOrder

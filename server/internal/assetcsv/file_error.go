@@ -12,21 +12,19 @@ import (
 
 const maxQuotedErrorCount = 10
 
-func newRequestError(field, rule, message string) error {
-	rejection := apperror.NewFieldError(field, rule)
-	rejection.Message = message
-	return rejection
+func newFileError(rule, message string) error {
+	return apperror.NewFieldError("file", rule).WithMessage("%s", message)
 }
 
 func convertReadError(err error) error {
 	if quoteError, ok := errors.AsType[*csvtable.QuoteError](err); ok {
-		return newRequestError("file", fmt.Sprintf("unmatched_quote=%d", quoteError.Line), err.Error())
+		return newFileError(fmt.Sprintf("unmatched_quote=%d", quoteError.Line), err.Error())
 	}
 	switch {
 	case errors.Is(err, csvtable.ErrEncoding):
-		return newRequestError("file", "encoding", err.Error())
+		return newFileError("encoding", err.Error())
 	case errors.Is(err, csvtable.ErrNoRows):
-		return newRequestError("file", "no_rows", err.Error())
+		return newFileError("no_rows", err.Error())
 	case errors.Is(err, csvtable.ErrTooManyRows), errors.Is(err, csvtable.ErrTooManyColumns), errors.Is(err, csvtable.ErrLineTooLong):
 		return apperror.New(api.ErrorCodePayloadTooLarge, "%s", err)
 	default:
@@ -39,5 +37,5 @@ func newFaultyRowsError(plan *importPlan) error {
 	for _, rowError := range plan.rowErrors[:min(len(plan.rowErrors), maxQuotedErrorCount)] {
 		lines = append(lines, rowError.Message)
 	}
-	return newRequestError("file", "faulty_rows", strings.Join(lines, "\n"))
+	return newFileError("faulty_rows", strings.Join(lines, "\n"))
 }

@@ -6,7 +6,7 @@ import (
 	"github.com/stretchr/testify/require"
 )
 
-func TestRecognizeColumns(t *testing.T) {
+func TestRecognizeColumnsMatchesWholeKnownNames(t *testing.T) {
 	cases := map[string]struct {
 		columns  []string
 		expected columnMapping

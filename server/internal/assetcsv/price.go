@@ -10,6 +10,7 @@ import (
 	"golang.org/x/text/unicode/norm"
 
 	"deskrover/server/api"
+	"deskrover/server/internal/model"
 )
 
 var (
@@ -23,7 +24,6 @@ var (
 		regexp.MustCompile(`^([1-9]\d{0,2}(?:\.\d{3})+)(?:,(\d+))?$`),
 		regexp.MustCompile(`^([1-9]\d{0,2}(?:[ '’]\d{3})+)(?:[.,](\d+))?$`),
 	}
-	maxPrice = decimal.RequireFromString("999999999.99")
 )
 
 // parsePrice reads an amount of the currency with the ISO 4217 code currencyCode.
@@ -39,7 +39,7 @@ func parsePrice(cell, currencyCode string) (decimal.Decimal, *cellError) {
 		return decimal.Zero, newCellError(api.RowErrorCodeAmbiguousPrice, "has a separator that may group digits or start decimals: write two decimals")
 	}
 	price, isNumber := parseNumber(text)
-	if !isNumber || price.GreaterThan(maxPrice) || !price.Equal(price.Round(2)) {
+	if !isNumber || !model.IsValidPrice(price.String()) {
 		return decimal.Zero, newInvalidPriceError()
 	}
 	return price, nil

@@ -19,7 +19,7 @@ func buildResult(source *importSource, plan *importPlan) api.ImportResult {
 		MissingSiteCount:  plan.missingSiteCount,
 		RowErrors:         plan.rowErrors,
 		HeaderLine:        source.HeaderLine,
-		AmbiguousDate:     optional.ToNullable(toNilIfZero(source.ambiguousDate)),
+		AmbiguousDate:     optional.ToNullable(optional.ToNilIfZero(source.ambiguousDate)),
 	}
 	for index, name := range source.Columns {
 		result.Columns = append(result.Columns, api.ImportColumn{Name: name, SampleValue: findSampleValue(source, index)})

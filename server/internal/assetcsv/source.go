@@ -1,8 +1,6 @@
 package assetcsv
 
 import (
-	"fmt"
-
 	"deskrover/server/api"
 	"deskrover/server/internal/apperror"
 	"deskrover/server/internal/csvtable"
@@ -27,7 +25,8 @@ func readSource(content []byte, options api.ImportOptions) (*importSource, error
 		return nil, apperror.New(api.ErrorCodePayloadTooLarge, "the file is larger than %d bytes", MaxFileSizeBytes)
 	}
 	if options.DateOrder != nil && !options.DateOrder.Valid() {
-		return nil, newRequestError("dateOrder", "enum", fmt.Sprintf("dateOrder is %q, expected day_first or month_first", *options.DateOrder))
+		return nil, apperror.NewFieldError("dateOrder", "enum").
+			WithMessage("dateOrder is %q, expected day_first or month_first", *options.DateOrder)
 	}
 	table, err := csvtable.Read(content, isKnownColumn)
 	if err != nil {
@@ -35,7 +34,7 @@ func readSource(content []byte, options api.ImportOptions) (*importSource, error
 	}
 	mapping, err := mapColumns(table.Columns, optional.GetOrDefault(options.ColumnMappings, nil))
 	if err != nil {
-		return nil, newRequestError("columnMappings", apperror.RuleUnknownReference, err.Error())
+		return nil, apperror.NewFieldError("columnMappings", apperror.RuleUnknownReference).WithMessage("%v", err)
 	}
 	source := &importSource{Table: table, options: options, mapping: mapping}
 	source.dateOrder, source.ambiguousDate = inferDateOrder(source.listCells(api.ImportFieldPurchaseDate))

@@ -37,25 +37,17 @@ func readValues(asset *model.Asset) assetValues {
 func writeValues(asset *model.Asset, values assetValues) {
 	asset.InventoryNo = values.inventoryNo
 	asset.Name = values.name
-	asset.Manufacturer = toNilIfZero(values.manufacturer)
-	asset.Model = toNilIfZero(values.model)
-	asset.Serial = toNilIfZero(values.serial)
-	asset.PurchaseDate = toNilIfZero(model.Date(values.purchaseDate))
-	asset.PurchasePrice = optional.Map(toNilIfZero(values.purchasePrice), decimal.RequireFromString)
-	asset.Notes = toNilIfZero(values.notes)
-	asset.TypeCategoryID = toNilIfZero(values.typeID)
+	asset.Manufacturer = optional.ToNilIfZero(values.manufacturer)
+	asset.Model = optional.ToNilIfZero(values.model)
+	asset.Serial = optional.ToNilIfZero(values.serial)
+	asset.PurchaseDate = optional.ToNilIfZero(model.Date(values.purchaseDate))
+	asset.PurchasePrice = optional.Map(optional.ToNilIfZero(values.purchasePrice), decimal.RequireFromString)
+	asset.Notes = optional.ToNilIfZero(values.notes)
+	asset.TypeCategoryID = optional.ToNilIfZero(values.typeID)
 	asset.SiteID = values.siteID
-	asset.ContractID = toNilIfZero(values.contractID)
+	asset.ContractID = optional.ToNilIfZero(values.contractID)
 	asset.Status = values.status
 	asset.UpdateDerivedFields()
-}
-
-func toNilIfZero[T comparable](value T) *T {
-	var zero T
-	if value == zero {
-		return nil
-	}
-	return &value
 }
 
 // formatCell returns the text that the export writes for field.

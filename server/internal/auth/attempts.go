@@ -60,10 +60,13 @@ func (s *Service) recordAttempt(ctx context.Context, limit attemptLimit, subject
 		}
 		return tx.Where("key_hash = ?", keyHash).Take(&counter).Error
 	})
+	if err != nil {
+		return err
+	}
 	if counter.AttemptCount > limit.maxCount {
 		return &AttemptLimitError{RetryAfter: counter.ExpiresAt.Sub(now)}
 	}
-	return err
+	return nil
 }
 
 func resetAttempts(db *gorm.DB, limit attemptLimit, subject string) error {

@@ -1,7 +1,6 @@
 package auth
 
 import (
-	"cmp"
 	"context"
 	"crypto/rand"
 	"time"
@@ -52,8 +51,10 @@ func (s *Service) ExchangeAuthorizationCode(ctx context.Context, code, redirectU
 		tokens, err = s.redeemAuthorizationCode(tx, &stored)
 		return err
 	})
-	if stored.SessionID != nil {
-		return Tokens{}, cmp.Or(s.deleteSession(ctx, *stored.SessionID, stored.UserID), err)
+	if isReused := stored.SessionID != nil; isReused {
+		if err := s.deleteSession(ctx, *stored.SessionID, stored.UserID); err != nil {
+			return Tokens{}, err
+		}
 	}
 	return tokens, err
 }

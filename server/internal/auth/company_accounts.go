@@ -1,7 +1,6 @@
 package auth
 
 import (
-	"cmp"
 	"context"
 	"errors"
 	"strings"
@@ -36,7 +35,10 @@ func (s *Service) FindOrLinkCompanyUser(ctx context.Context, profile CompanyProf
 	err := s.requestEmailCode(ctx, getLinkPurpose(profile), email, func(tx *gorm.DB, code string) error {
 		return mail.Enqueue(tx, email, mail.ConfirmationCode(code))
 	})
-	return uuid.Nil, cmp.Or(err, ErrEmailUnverified)
+	if err != nil {
+		return uuid.Nil, err
+	}
+	return uuid.Nil, ErrEmailUnverified
 }
 
 // ConfirmCompanyEmail links a profile for which FindOrLinkCompanyUser returned ErrEmailUnverified.
@@ -51,15 +53,17 @@ func (s *Service) ConfirmCompanyEmail(ctx context.Context, profile CompanyProfil
 func (s *Service) linkCompanyUser(ctx context.Context, verifiedEmail string, profile CompanyProfile) (uuid.UUID, error) {
 	db := s.db.WithContext(ctx)
 	user, err := FindUserByEmail(db, verifiedEmail)
-	if user == nil && err == nil {
+	if err != nil {
+		return uuid.Nil, err
+	}
+	if user == nil {
 		displayName, isValid := NormalizeDisplayName(profile.DisplayName)
 		if !isValid {
 			displayName, _, _ = strings.Cut(verifiedEmail, "@")
 		}
-		user, err = s.createAllowedUser(db, verifiedEmail, displayName, "")
-	}
-	if err != nil {
-		return uuid.Nil, err
+		if user, err = s.createAllowedUser(db, verifiedEmail, displayName, ""); err != nil {
+			return uuid.Nil, err
+		}
 	}
 	identity := model.CompanyIdentity{Issuer: s.CompanyProvider.IssuerURL, Subject: profile.Subject, UserID: user.ID}
 	return user.ID, db.Create(&identity).Error

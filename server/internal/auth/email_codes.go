@@ -1,7 +1,6 @@
 package auth
 
 import (
-	"cmp"
 	"context"
 	"crypto/hmac"
 	"crypto/rand"
@@ -61,8 +60,11 @@ func (s *Service) consumeEmailCode(ctx context.Context, purpose, email, typedCod
 	}
 	db, codeHash := s.db.WithContext(ctx), s.hashEmailCode(purpose, strings.Join(strings.Fields(typedCode), ""))
 	result := db.Where("email = ? AND code_hash = ? AND expires_at > ?", email, codeHash, s.clock()).Delete(&model.EmailCode{})
+	if result.Error != nil {
+		return result.Error
+	}
 	if result.RowsAffected == 0 {
-		return cmp.Or(result.Error, ErrInvalidCode)
+		return ErrInvalidCode
 	}
 	return resetAttempts(db, codeEntryLimit, email)
 }

@@ -1,7 +1,6 @@
 package auth
 
 import (
-	"cmp"
 	"context"
 
 	"github.com/google/uuid"
@@ -22,8 +21,12 @@ func (s *Service) VerifyCredentials(ctx context.Context, email, password string)
 	if err := db.Where("user_id = (SELECT id FROM users WHERE email = ?)", email).Find(&stored).Error; err != nil {
 		return uuid.Nil, err
 	}
-	if isCorrect, err := verifyPassword(ctx, password, stored.Hash); !isCorrect {
-		return uuid.Nil, cmp.Or(err, ErrInvalidCredentials)
+	isCorrect, err := verifyPassword(ctx, password, stored.Hash)
+	if err != nil {
+		return uuid.Nil, err
+	}
+	if !isCorrect {
+		return uuid.Nil, ErrInvalidCredentials
 	}
 	return stored.UserID, resetAttempts(db, passwordLimit, email)
 }
@@ -38,7 +41,7 @@ func (s *Service) RequestSignUp(ctx context.Context, email string) error {
 		if user != nil {
 			return mail.Enqueue(tx, email, mail.ExistingAccount{})
 		}
-		if isAllowed, err := s.isSignUpAllowed(tx, email); !isAllowed {
+		if isAllowed, err := s.isSignUpAllowed(tx, email); err != nil || !isAllowed {
 			return err
 		}
 		return mail.Enqueue(tx, email, mail.ConfirmationCode(code))
@@ -63,7 +66,7 @@ func (s *Service) ConfirmSignUp(ctx context.Context, email, code, displayName, p
 // RequestPasswordReset mails a code to an address that has an account. Its result is the same for every address.
 func (s *Service) RequestPasswordReset(ctx context.Context, email string) error {
 	return s.requestEmailCode(ctx, purposeReset, email, func(tx *gorm.DB, code string) error {
-		if user, err := FindUserByEmail(tx, email); user == nil {
+		if user, err := FindUserByEmail(tx, email); err != nil || user == nil {
 			return err
 		}
 		return mail.Enqueue(tx, email, mail.ResetCode(code))
@@ -77,8 +80,11 @@ func (s *Service) ConfirmPasswordReset(ctx context.Context, email, code, passwor
 	}
 	db := s.db.WithContext(ctx)
 	user, err := FindUserByEmail(db, email)
+	if err != nil {
+		return uuid.Nil, err
+	}
 	if user == nil {
-		return uuid.Nil, cmp.Or(err, ErrInvalidCode)
+		return uuid.Nil, ErrInvalidCode
 	}
 	defer s.publishAccessChange(user.ID)
 	return user.ID, db.Transaction(func(tx *gorm.DB) error {

@@ -56,7 +56,10 @@ func verifyPassword(ctx context.Context, password, storedHash string) (bool, err
 		return false, fmt.Errorf("decode password salt: %w", err)
 	}
 	derivedHash, err := deriveHash(ctx, password, salt, parameters)
-	return subtle.ConstantTimeCompare([]byte(derivedHash), []byte(storedHash)) == 1, err
+	if err != nil {
+		return false, err
+	}
+	return subtle.ConstantTimeCompare([]byte(derivedHash), []byte(storedHash)) == 1, nil
 }
 
 func deriveHash(ctx context.Context, password string, salt []byte, parameters hashParameters) (string, error) {

@@ -2,7 +2,6 @@ package auth
 
 import (
 	"bytes"
-	"cmp"
 	"context"
 	"crypto/rand"
 	"errors"
@@ -45,7 +44,9 @@ func (s *Service) RefreshSession(ctx context.Context, refreshToken string) (Toke
 		return tx.Select("refresh_token_hash", "previous_refresh_token_hash", "expires_at").Updates(&session).Error
 	})
 	if errors.Is(err, ErrInvalidGrant) {
-		return Tokens{}, cmp.Or(s.RevokeSession(ctx, refreshToken), err)
+		if err := s.RevokeSession(ctx, refreshToken); err != nil {
+			return Tokens{}, err
+		}
 	}
 	return tokens, err
 }
@@ -54,7 +55,7 @@ func (s *Service) RefreshSession(ctx context.Context, refreshToken string) (Toke
 func (s *Service) RevokeSession(ctx context.Context, refreshToken string) error {
 	var session model.Session
 	result := s.db.WithContext(ctx).Where("token_family_hash = ?", hashText(getTokenFamily(refreshToken))).Find(&session)
-	if result.RowsAffected == 0 {
+	if result.Error != nil || result.RowsAffected == 0 {
 		return result.Error
 	}
 	return s.deleteSession(ctx, session.ID, session.UserID)

@@ -1,7 +1,6 @@
 package auth
 
 import (
-	"cmp"
 	"slices"
 	"strings"
 	"unicode/utf8"
@@ -72,8 +71,12 @@ func setPassword(tx *gorm.DB, userID uuid.UUID, password string) error {
 
 // createAllowedUser is CreateUser for a user who signs up.
 func (s *Service) createAllowedUser(db *gorm.DB, email, displayName, password string) (*model.User, error) {
-	if isAllowed, err := s.isSignUpAllowed(db, email); !isAllowed {
-		return nil, cmp.Or(err, ErrSignUpNotAllowed)
+	isAllowed, err := s.isSignUpAllowed(db, email)
+	if err != nil {
+		return nil, err
+	}
+	if !isAllowed {
+		return nil, ErrSignUpNotAllowed
 	}
 	return CreateUser(db, email, displayName, password)
 }

@@ -28,7 +28,7 @@ func findHeader(text string, isKnownColumn func(string) bool) headerCandidate {
 	for _, delimiter := range delimiters {
 		rowCount := 0
 		for row := range scanRows(text, delimiter) {
-			if candidate := scoreHeader(row, delimiter, isKnownColumn); candidate.outranks(best) {
+			if candidate := scoreHeader(row, delimiter, isKnownColumn); candidate.hasHigherScoreThan(best) {
 				best = candidate
 			}
 			if rowCount++; rowCount > maxTitleRowCount {
@@ -56,7 +56,7 @@ func scoreHeader(row Row, delimiter rune, isKnownColumn func(string) bool) heade
 	return candidate
 }
 
-func (c headerCandidate) outranks(other headerCandidate) bool {
+func (c headerCandidate) hasHigherScoreThan(other headerCandidate) bool {
 	return cmp.Or(
 		cmp.Compare(c.knownColumnCount, other.knownColumnCount),
 		cmp.Compare(c.nonEmptyCellCount, other.nonEmptyCellCount),

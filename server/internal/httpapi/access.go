@@ -48,10 +48,19 @@ func getActor(ctx context.Context) changefeed.Actor {
 	return actor
 }
 
+// getBearerToken returns "" if the request has none.
+func getBearerToken(c fiber.Ctx) string {
+	scheme, token, _ := strings.Cut(c.Get(fiber.HeaderAuthorization), " ")
+	if !strings.EqualFold(scheme, "Bearer") {
+		return ""
+	}
+	return token
+}
+
 func authenticateRequests(authenticator Authenticator) fiber.Handler {
 	return func(c fiber.Ctx) error {
-		scheme, accessToken, _ := strings.Cut(c.Get(fiber.HeaderAuthorization), " ")
-		if !strings.EqualFold(scheme, "Bearer") || accessToken == "" {
+		accessToken := getBearerToken(c)
+		if accessToken == "" {
 			return apperror.New(api.ErrorCodeUnauthenticated, "the Authorization header has no bearer token")
 		}
 		principal, err := authenticator.Authenticate(c.Context(), accessToken)

@@ -41,12 +41,15 @@ func (h *handler) DeleteFile(ctx context.Context, request api.DeleteFileRequestO
 }
 
 func (h *handler) GetFileContent(ctx context.Context, request api.GetFileContentRequestObject) (api.GetFileContentResponseObject, error) {
-	record, err := h.Files.GetReadyFile(ctx, request.WorkspaceID, request.FileID)
-	return fileContentResponse{h.Files, record}, err
+	record, err := h.Files.GetReadyFile(ctx, getActor(ctx).WorkspaceID, request.FileID)
+	if err != nil {
+		return nil, err
+	}
+	return fileContentResponse{files: h.Files, record: record}, nil
 }
 
 func (h *handler) GetFileThumbnail(ctx context.Context, request api.GetFileThumbnailRequestObject) (api.GetFileThumbnailResponseObject, error) {
-	thumbnail, err := h.Files.GetThumbnail(ctx, request.WorkspaceID, request.FileID)
+	thumbnail, err := h.Files.GetThumbnail(ctx, getActor(ctx).WorkspaceID, request.FileID)
 	if err != nil {
 		return nil, err
 	}

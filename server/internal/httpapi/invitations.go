@@ -11,7 +11,10 @@ import (
 
 func (h *handler) ListInvitations(ctx context.Context, _ api.ListInvitationsRequestObject) (api.ListInvitationsResponseObject, error) {
 	invitations, err := h.Members.ListInvitations(ctx, getActor(ctx))
-	return api.ListInvitations200JSONResponse(convertInvitationList(invitations)), err
+	if err != nil {
+		return nil, err
+	}
+	return api.ListInvitations200JSONResponse(convertInvitationList(invitations)), nil
 }
 
 func (h *handler) CreateInvitation(ctx context.Context, request api.CreateInvitationRequestObject) (api.CreateInvitationResponseObject, error) {
@@ -28,7 +31,10 @@ func (h *handler) DeleteInvitation(ctx context.Context, request api.DeleteInvita
 
 func (h *handler) ListUserInvitations(ctx context.Context, _ api.ListUserInvitationsRequestObject) (api.ListUserInvitationsResponseObject, error) {
 	invitations, err := h.Members.ListUserInvitations(ctx, getPrincipal(ctx).UserID)
-	return api.ListUserInvitations200JSONResponse(convertInvitationList(invitations)), err
+	if err != nil {
+		return nil, err
+	}
+	return api.ListUserInvitations200JSONResponse(convertInvitationList(invitations)), nil
 }
 
 func (h *handler) AcceptInvitation(ctx context.Context, request api.AcceptInvitationRequestObject) (api.AcceptInvitationResponseObject, error) {

@@ -9,7 +9,7 @@ import (
 )
 
 func (h *handler) ListMembers(ctx context.Context, request api.ListMembersRequestObject) (api.ListMembersResponseObject, error) {
-	members, err := h.Members.ListMembers(ctx, request.WorkspaceID)
+	members, err := h.Members.ListMembers(ctx, getActor(ctx).WorkspaceID)
 	if err != nil {
 		return nil, err
 	}

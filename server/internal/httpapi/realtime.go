@@ -2,7 +2,6 @@ package httpapi
 
 import (
 	"context"
-	"strings"
 
 	"github.com/gofiber/contrib/v3/websocket"
 	"github.com/gofiber/fiber/v3"
@@ -14,7 +13,7 @@ import (
 func (h *handler) newRealtimeHandler(authenticator Authenticator) fiber.Handler {
 	return func(c fiber.Ctx) error {
 		actor := getActor(c.Context())
-		_, accessToken, _ := strings.Cut(c.Get(fiber.HeaderAuthorization), " ")
+		accessToken := getBearerToken(c)
 		subscription := realtime.Subscription{
 			WorkspaceID: actor.WorkspaceID,
 			UserID:      actor.UserID,

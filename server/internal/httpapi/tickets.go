@@ -10,7 +10,7 @@ import (
 // A ticket is never deleted, so a repeated write always has a record to return.
 
 func (h *handler) ListTickets(ctx context.Context, request api.ListTicketsRequestObject) (api.ListTicketsResponseObject, error) {
-	page, err := h.Tickets.ListTickets(ctx, request.WorkspaceID, request.Params)
+	page, err := h.Tickets.ListTickets(ctx, getActor(ctx).WorkspaceID, request.Params)
 	if err != nil {
 		return nil, err
 	}
@@ -22,7 +22,7 @@ func (h *handler) ListTickets(ctx context.Context, request api.ListTicketsReques
 }
 
 func (h *handler) GetTicket(ctx context.Context, request api.GetTicketRequestObject) (api.GetTicketResponseObject, error) {
-	ticket, err := h.Tickets.GetTicket(ctx, request.WorkspaceID, request.TicketID)
+	ticket, err := h.Tickets.GetTicket(ctx, getActor(ctx).WorkspaceID, request.TicketID)
 	if err != nil {
 		return nil, err
 	}

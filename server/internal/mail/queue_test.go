@@ -71,7 +71,7 @@ func TestDuplicateTasksSendOneMail(t *testing.T) {
 	group.Wait()
 
 	queue.inbox.WaitForMail(queueRecipient)
-	_, hasSecondCopy := queue.inbox.TakeMail(queueRecipient)
+	_, hasSecondCopy := queue.inbox.DequeueMail(queueRecipient)
 	assert.False(t, hasSecondCopy)
 	assert.Empty(t, queue.dispatchAfter(t, time.Hour))
 }

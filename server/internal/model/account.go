@@ -6,6 +6,20 @@ import (
 	"github.com/google/uuid"
 )
 
+// User is an account. Email is stored folded by FoldText.
+type User struct {
+	ID          uuid.UUID
+	Email       string
+	DisplayName string
+	CreatedAt   time.Time
+}
+
+// Principal is the identity that an access token proves, until ExpiresAt.
+type Principal struct {
+	UserID    uuid.UUID
+	ExpiresAt time.Time
+}
+
 // Password is a user's Argon2id hash.
 type Password struct {
 	UserID uuid.UUID `gorm:"primaryKey"`

@@ -8,20 +8,6 @@ import (
 	"deskrover/server/api"
 )
 
-// User is an account. Email is stored folded by FoldText.
-type User struct {
-	ID          uuid.UUID
-	Email       string
-	DisplayName string
-	CreatedAt   time.Time
-}
-
-// Principal is the identity that an access token proves, until ExpiresAt.
-type Principal struct {
-	UserID    uuid.UUID
-	ExpiresAt time.Time
-}
-
 // Workspace is a tenant. Its row is the lock of every write in it.
 type Workspace struct {
 	ID           uuid.UUID

@@ -12,6 +12,15 @@ func GetOrDefault[T any](value *T, defaultValue T) T {
 	return *value
 }
 
+// ToNilIfZero returns a pointer to value, or nil for the zero value.
+func ToNilIfZero[T comparable](value T) *T {
+	var zero T
+	if value == zero {
+		return nil
+	}
+	return &value
+}
+
 // Map returns a pointer to convert(*value), or nil if value is nil.
 func Map[T, U any](value *T, convert func(T) U) *U {
 	if value == nil {

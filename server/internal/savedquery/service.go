@@ -103,7 +103,7 @@ func validateQuery(tx *changefeed.Transaction, query *model.SavedQuery, previous
 }
 
 func getChangedID(id, previousID *uuid.UUID) *uuid.UUID {
-	if id != nil && previousID != nil && *id == *previousID {
+	if optional.AreEqual(id, previousID) {
 		return nil
 	}
 	return id

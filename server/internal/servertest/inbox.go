@@ -56,24 +56,24 @@ func (i *Inbox) NewSender() mail.Sender {
 	return sender
 }
 
-// TakeMail removes the oldest unread mail to recipient, if there is one.
-func (i *Inbox) TakeMail(recipient string) (mail.RenderedMail, bool) {
+// DequeueMail removes the oldest unread mail to recipient, if there is one.
+func (i *Inbox) DequeueMail(recipient string) (mail.RenderedMail, bool) {
 	i.mutex.Lock()
 	defer i.mutex.Unlock()
 	index := slices.IndexFunc(i.unreadMails, func(unread mail.RenderedMail) bool { return unread.To == recipient })
 	if index < 0 {
 		return mail.RenderedMail{}, false
 	}
-	taken := i.unreadMails[index]
+	oldest := i.unreadMails[index]
 	i.unreadMails = slices.Delete(i.unreadMails, index, index+1)
-	return taken, true
+	return oldest, true
 }
 
-// WaitForMail is TakeMail for a mail that must arrive.
+// WaitForMail is DequeueMail for a mail that must arrive.
 func (i *Inbox) WaitForMail(recipient string) (received mail.RenderedMail) {
 	i.t.Helper()
 	require.Eventually(i.t, func() (isReceived bool) {
-		received, isReceived = i.TakeMail(recipient)
+		received, isReceived = i.DequeueMail(recipient)
 		return isReceived
 	}, Timeout, PollInterval, "expected a mail to %s", recipient)
 	return received

@@ -66,19 +66,12 @@ func (e *ticketEdit) addFieldEvents(previous *model.Ticket) error {
 
 func (e *ticketEdit) addTextEvent(field, oldText, newText string) {
 	if oldText != newText {
-		e.addFieldEvent(field, omitEmptyText(oldText), omitEmptyText(newText))
+		e.addFieldEvent(field, optional.ToNilIfZero(oldText), optional.ToNilIfZero(newText))
 	}
 }
 
 func (e *ticketEdit) addFieldEvent(field string, oldValue, newValue *string) {
 	e.addEvent(model.TicketEvent{Type: api.TicketEventTypeFieldChanged, Field: &field, OldValue: oldValue, NewValue: newValue})
-}
-
-func omitEmptyText(text string) *string {
-	if text == "" {
-		return nil
-	}
-	return &text
 }
 
 func findCategoryLabel(tx *changefeed.Transaction, id uuid.UUID, field string) (string, error) {

@@ -53,7 +53,7 @@ func (s *MemberService) CreateInvitation(ctx context.Context, actor changefeed.A
 	if err != nil {
 		return nil, err
 	}
-	return takeInvitation(s.selectInvitations(s.db.WithContext(ctx)).Where("workspace_id = ? AND invitations.email = ?", actor.WorkspaceID, email))
+	return findInvitation(s.selectInvitations(s.db.WithContext(ctx)).Where("workspace_id = ? AND invitations.email = ?", actor.WorkspaceID, email))
 }
 
 // RevokeInvitation deletes an invitation. Only an owner may.
@@ -97,13 +97,16 @@ func (s *MemberService) selectInvitations(db *gorm.DB) *gorm.DB {
 	return db.Joins("Workspace").Joins("Inviter").Where("expires_at > ?", s.clock()).Order("invitations.id")
 }
 
-func takeInvitation(query *gorm.DB) (*model.Invitation, error) {
+func findInvitation(query *gorm.DB) (*model.Invitation, error) {
 	var invitation model.Invitation
 	err := query.Take(&invitation).Error
 	if errors.Is(err, gorm.ErrRecordNotFound) {
 		return nil, apperror.New(api.ErrorCodeNotFound, "the invitation does not exist or has expired")
 	}
-	return &invitation, err
+	if err != nil {
+		return nil, err
+	}
+	return &invitation, nil
 }
 
 func deleteInvitation(db *gorm.DB, id uuid.UUID) error {

@@ -93,7 +93,10 @@ func loadMember(db *gorm.DB, workspaceID, userID uuid.UUID) (*model.Member, erro
 	if errors.Is(err, gorm.ErrRecordNotFound) {
 		return nil, apperror.New(api.ErrorCodeNotFound, "no member has userId %s", userID)
 	}
-	return &member, err
+	if err != nil {
+		return nil, err
+	}
+	return &member, nil
 }
 
 func selectMembers(db *gorm.DB, workspaceID uuid.UUID) *gorm.DB {

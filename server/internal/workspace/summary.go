@@ -32,7 +32,10 @@ func FindSummary(db *gorm.DB, workspaceID, userID uuid.UUID) (*Summary, error) {
 	if errors.Is(err, gorm.ErrRecordNotFound) {
 		return nil, apperror.New(api.ErrorCodeWorkspaceNotFound, "user %s has no workspace with id %s", userID, workspaceID)
 	}
-	return &summary, err
+	if err != nil {
+		return nil, err
+	}
+	return &summary, nil
 }
 
 func selectSummaries(db *gorm.DB, userID uuid.UUID) *gorm.DB {

@@ -54,7 +54,7 @@ func (s *MemberService) DeclineInvitation(ctx context.Context, userID, id uuid.U
 }
 
 func (s *MemberService) findUserInvitation(db *gorm.DB, userID, id uuid.UUID) (*model.Invitation, error) {
-	return takeInvitation(s.selectUserInvitations(db, userID).Where("invitations.id = ?", id))
+	return findInvitation(s.selectUserInvitations(db, userID).Where("invitations.id = ?", id))
 }
 
 func (s *MemberService) selectUserInvitations(db *gorm.DB, userID uuid.UUID) *gorm.DB {

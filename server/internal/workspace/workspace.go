@@ -1,4 +1,4 @@
-// Package workspace creates, lists and edits workspaces.
+// Package workspace manages workspaces, their members and their invitations.
 package workspace
 
 import (
@@ -90,4 +90,13 @@ func (s *Service) UpdateWorkspace(ctx context.Context, actor changefeed.Actor, p
 		return nil, err
 	}
 	return FindSummary(s.db.WithContext(ctx), actor.WorkspaceID, actor.UserID)
+}
+
+// GetRevision returns the latest revision, or a workspace_not_found rejection if the actor is no member.
+func (s *Service) GetRevision(ctx context.Context, actor changefeed.Actor) (int64, error) {
+	summary, err := FindSummary(s.db.WithContext(ctx), actor.WorkspaceID, actor.UserID)
+	if err != nil {
+		return 0, err
+	}
+	return summary.Revision, nil
 }

@@ -51,7 +51,7 @@ func TestSignUpPageRevealsNothingAndOnlyAnAllowedAddressGetsACode(t *testing.T) 
 	assert.Equal(t, "You already have a Deskrover account", server.Inbox.WaitForMail(existingEmail).Subject)
 	assert.Equal(t, "Confirm your email address for Deskrover", server.Inbox.WaitForMail(allowedEmail).Subject)
 	server.Stop()
-	_, isMailed := server.Inbox.TakeMail(uninvitedEmail)
+	_, isMailed := server.Inbox.DequeueMail(uninvitedEmail)
 	assert.False(t, isMailed)
 }
 

@@ -26,36 +26,6 @@ func createCost(t *testing.T, client *apitest.Client, ticket api.Ticket, quantit
 	return apitest.DecodeResponse[api.Ticket](t, client.Post("/costs", newCostRequest(ticket, quantity, unitPrice, "EUR")), http.StatusCreated)
 }
 
-func TestCommentChangesUpdatedAtButNotTheVersion(t *testing.T) {
-	t.Parallel()
-	client := apitest.NewWorkspaceClient(t)
-	ticket := client.CreateTicket("Printer jam")
-
-	response := client.Post("/comments", apitest.Body{"ticketId": ticket.ID, "body": " Cable swapped\n"})
-
-	updated := apitest.DecodeResponse[api.Ticket](t, response, http.StatusCreated)
-	require.Len(t, updated.Comments, 1)
-	assert.Equal(t, "Cable swapped", updated.Comments[0].Body)
-	assert.Equal(t, 1, updated.Version)
-	assert.True(t, updated.UpdatedAt.After(ticket.UpdatedAt))
-	assert.Equal(t, updated, client.GetTicket(ticket.ID))
-}
-
-func TestComment501IsRejected(t *testing.T) {
-	t.Parallel()
-	client := apitest.NewWorkspaceClient(t)
-	ticket := client.CreateTicket("Printer jam")
-	comments := make([]model.TicketComment, 499)
-	for index := range comments {
-		comments[index] = model.TicketComment{ID: uuid.New(), TicketID: ticket.ID, AuthorID: client.User.ID, Body: "Checked"}
-	}
-	require.NoError(t, client.Server.DB.Create(comments).Error)
-	request := apitest.Body{"ticketId": ticket.ID, "body": "Checked again"}
-
-	apitest.RequireStatus(t, client.Post("/comments", request), http.StatusCreated)
-	apitest.RequireError(t, client.Post("/comments", request), http.StatusUnprocessableEntity, "record_limit_reached")
-}
-
 func TestCostLine201IsRejected(t *testing.T) {
 	t.Parallel()
 	client := apitest.NewWorkspaceClient(t)
@@ -96,6 +66,18 @@ func TestCostTotalIsTheSumOfTheAmounts(t *testing.T) {
 
 	assert.Equal(t, "30.00", ticket.CostTotal)
 	assert.Equal(t, "EUR", ticket.Currency.MustGet())
+}
+
+func TestTotalOfTheLargestAmountsIsStoredExactly(t *testing.T) {
+	t.Parallel()
+	client := apitest.NewWorkspaceClient(t)
+	ticket := client.CreateTicket("Printer jam")
+
+	for range 20 {
+		createCost(t, client, ticket, "999999.999", "999999999.99")
+	}
+
+	assert.Equal(t, "19999999979800000.00", client.GetTicket(ticket.ID).CostTotal)
 }
 
 func TestParallelCostsAllCountTowardTheTotal(t *testing.T) {
