@@ -27,6 +27,10 @@ func newLengthError(code api.RowErrorCode, length, limit int) *cellError {
 	return &cellError{code: code, reason: fmt.Sprintf("has length %d: the limit is %d", length, limit), limit: &limit}
 }
 
+func newAmbiguousReferenceError(matchCount int) *cellError {
+	return newCellError(api.RowErrorCodeAmbiguousReference, fmt.Sprintf("matches %d records", matchCount))
+}
+
 func newDuplicateError(firstLine int) *cellError {
 	return &cellError{
 		code:      api.RowErrorCodeDuplicateInventoryNo,

@@ -62,6 +62,18 @@ func TestPreviewReportsFaultyCell(t *testing.T) {
 	}
 }
 
+func TestPreviewReportsAnInventoryNumberThatMatchesTwoAssets(t *testing.T) {
+	t.Parallel()
+	client := apitest.NewWorkspaceClient(t)
+	client.CreateAsset(apitest.Body{"inventoryNo": "LT 1"})
+	client.CreateAsset(apitest.Body{"inventoryNo": "LT\u00A01"})
+
+	result := previewFile(t, client, "Asset Tag,Name\nLT 1,Dock\n")
+
+	require.Equal(t, rowCounts{faulty: 1}, getRowCounts(result))
+	assert.Equal(t, api.RowErrorCodeAmbiguousReference, result.RowErrors[0].Code)
+}
+
 func TestPreviewReportsAnotherCurrencyInColumnName(t *testing.T) {
 	t.Parallel()
 

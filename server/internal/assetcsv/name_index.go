@@ -1,12 +1,9 @@
 package assetcsv
 
 import (
-	"fmt"
-
 	"github.com/google/uuid"
 	"golang.org/x/text/unicode/norm"
 
-	"deskrover/server/api"
 	"deskrover/server/internal/model"
 )
 
@@ -46,7 +43,7 @@ func (i *nameIndex) findID(cell string) (uuid.UUID, *cellError) {
 	case 1:
 		return ids[0], nil
 	default:
-		return uuid.Nil, newCellError(api.RowErrorCodeAmbiguousReference, fmt.Sprintf("matches %d records", len(ids)))
+		return uuid.Nil, newAmbiguousReferenceError(len(ids))
 	}
 }
 

@@ -27,7 +27,7 @@ type planner struct {
 	source    *importSource
 	inventory *storedInventory
 	// Both maps are keyed by toInventoryKey.
-	storedAssets map[string]*model.Asset
+	storedAssets map[string][]*model.Asset
 	firstLines   map[string]int
 }
 
@@ -35,9 +35,10 @@ func planImport(source *importSource, inventory *storedInventory) (*importPlan, 
 	if siteID := source.options.DefaultSiteID; siteID != nil && inventory.sites.namesByID[*siteID] == "" {
 		return nil, apperror.NewFieldError("defaultSiteId", apperror.RuleUnknownReference)
 	}
-	planner := &planner{source: source, inventory: inventory, storedAssets: map[string]*model.Asset{}, firstLines: map[string]int{}}
+	planner := &planner{source: source, inventory: inventory, storedAssets: map[string][]*model.Asset{}, firstLines: map[string]int{}}
 	for index, asset := range inventory.assets {
-		planner.storedAssets[toInventoryKey(asset.InventoryNo)] = &inventory.assets[index]
+		key := toInventoryKey(asset.InventoryNo)
+		planner.storedAssets[key] = append(planner.storedAssets[key], &inventory.assets[index])
 	}
 	for _, row := range source.Rows {
 		planner.planRow(row)
@@ -69,7 +70,7 @@ func (p *planner) planRow(row csvtable.Row) {
 	}
 	p.addReferences(parser)
 	p.clearedValueCount += parser.clearedValueCount
-	p.addAsset(p.storedAssets[inventoryKey], parser.values)
+	p.addAsset(p.findStoredAsset(inventoryKey), parser.values)
 }
 
 // parseRow reads no other cell of a row without an inventory number of its own, such as a row of totals.
@@ -79,7 +80,7 @@ func (p *planner) parseRow(row csvtable.Row, inventoryKey string) *rowParser {
 		parser.reportError(api.ImportFieldInventoryNo, err)
 		return parser
 	}
-	if storedAsset := p.storedAssets[inventoryKey]; storedAsset != nil {
+	if storedAsset := p.findStoredAsset(inventoryKey); storedAsset != nil {
 		parser.values = readValues(storedAsset)
 	}
 	for _, definition := range fieldDefinitions {
@@ -88,9 +89,20 @@ func (p *planner) parseRow(row csvtable.Row, inventoryKey string) *rowParser {
 	return parser
 }
 
+// findStoredAsset returns nil for a new inventory number.
+func (p *planner) findStoredAsset(inventoryKey string) *model.Asset {
+	if matches := p.storedAssets[inventoryKey]; len(matches) > 0 {
+		return matches[0]
+	}
+	return nil
+}
+
 func (p *planner) claimInventoryKey(inventoryKey string, line int) *cellError {
 	if inventoryKey == "" {
 		return newRequiredError()
+	}
+	if matchCount := len(p.storedAssets[inventoryKey]); matchCount > 1 {
+		return newAmbiguousReferenceError(matchCount)
 	}
 	if firstLine, isDuplicate := p.firstLines[inventoryKey]; isDuplicate {
 		return newDuplicateError(firstLine)
