@@ -32,6 +32,10 @@ test.each<[Partial<RowError>, string]>([
     {code: 'ambiguous_reference', field: 'site', value: 'HQ'},
     'More than one site is called “HQ”. Rename one of them.',
   ],
+  [
+    {code: 'ambiguous_reference', field: 'inventoryNo', value: 'LT 1'},
+    'More than one asset has the number “LT 1”, with different spacing. Change one of them.',
+  ],
 ])('describes the row error %j', (overrides, expected) => {
   expect(describeRowError(buildRowError(overrides))).toBe(expected);
 });

@@ -52,7 +52,9 @@ export function describeRowError({
     case 'unknown_contract':
       return `No contract has the title or number “${value}”. Create it first.`;
     case 'ambiguous_reference':
-      return `More than one ${field} is called “${value}”. Rename one of them.`;
+      return field === 'inventoryNo'
+        ? `More than one asset has the number “${value}”, with different spacing. Change one of them.`
+        : `More than one ${field} is called “${value}”. Rename one of them.`;
     case 'unknown_status':
       return `“${value}” is not a status. Use In stock, In use, Repair or Retired.`;
     case 'invalid_date':
