@@ -21,6 +21,7 @@ CREATE TABLE IF NOT EXISTS idempotency_keys (
   record_id BINARY(36) NULL,
   error_code VARCHAR(32) NULL,
   field_errors TEXT NULL,
+  blocking_ticket_ids MEDIUMTEXT NULL,
   created_at DATETIME(6) NOT NULL,
   PRIMARY KEY (workspace_id, user_id, request_key),
   CONSTRAINT idempotency_keys_workspace FOREIGN KEY (workspace_id) REFERENCES workspaces (id)

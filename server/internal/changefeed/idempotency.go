@@ -61,6 +61,9 @@ func storeOutcome[T model.Record](tx *Transaction, result outcome[T]) error {
 	if result.rejection != nil {
 		key.ErrorCode = &result.rejection.Code
 		key.FieldErrors = result.rejection.FieldErrors
+		for _, ticket := range result.rejection.BlockingTickets {
+			key.BlockingTicketIDs = append(key.BlockingTicketIDs, ticket.ID)
+		}
 		if result.rejection.CurrentRecord != nil {
 			key.RecordID = new(result.rejection.CurrentRecord.RecordKey().ID)
 		}
@@ -85,6 +88,9 @@ func replayOutcome[T model.Record](tx *Transaction, key model.IdempotencyKey, lo
 	rejection.FieldErrors = key.FieldErrors
 	if record != nil {
 		rejection.CurrentRecord = any(record).(model.Record)
+	}
+	if err := findByIDs(tx.DB.Order("number"), "id", key.BlockingTicketIDs, &rejection.BlockingTickets); err != nil {
+		return nil, err
 	}
 	return nil, rejection
 }

@@ -88,6 +88,19 @@ func TestRepeatedStaleVersionCarriesTheRecordAsItIsNow(t *testing.T) {
 	assert.Equal(t, closed, apitest.DecodeResponse[struct{ CurrentRecord api.Ticket }](t, response, http.StatusConflict).CurrentRecord)
 }
 
+func TestRepeatedAssetInUseListsTheBlockingTickets(t *testing.T) {
+	t.Parallel()
+	client := apitest.NewWorkspaceClient(t)
+	assetID := client.CreateAsset(nil).ID
+	client.CreateRecord("/tickets", apitest.Body{"title": "Cracked display", "assetId": assetID})
+	client.WithIdempotencyKey("key").Delete("/assets/" + assetID.String())
+
+	response := client.WithIdempotencyKey("key").Delete("/assets/" + assetID.String())
+
+	tickets := *apitest.RequireError(t, response, http.StatusConflict, "asset_in_use").BlockingTickets
+	assert.Equal(t, "Cracked display", tickets[0].Title)
+}
+
 func TestKeyReusedForAnotherRequestIsRejected(t *testing.T) {
 	t.Parallel()
 	client := apitest.NewWorkspaceClient(t).WithIdempotencyKey("key")

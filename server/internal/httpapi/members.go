@@ -8,7 +8,7 @@ import (
 	"deskrover/server/api"
 )
 
-func (h *handler) ListMembers(ctx context.Context, request api.ListMembersRequestObject) (api.ListMembersResponseObject, error) {
+func (h *handler) ListMembers(ctx context.Context, _ api.ListMembersRequestObject) (api.ListMembersResponseObject, error) {
 	members, err := h.Members.ListMembers(ctx, getActor(ctx).WorkspaceID)
 	if err != nil {
 		return nil, err

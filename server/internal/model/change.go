@@ -30,7 +30,8 @@ type IdempotencyKey struct {
 	// RecordID is the written record, or the current record of a stale_version rejection.
 	RecordID *uuid.UUID
 	// ErrorCode is nil for an accepted write.
-	ErrorCode   *api.ErrorCode
-	FieldErrors map[string]string `gorm:"serializer:json"`
-	CreatedAt   time.Time
+	ErrorCode         *api.ErrorCode
+	FieldErrors       map[string]string `gorm:"serializer:json"`
+	BlockingTicketIDs []uuid.UUID       `gorm:"column:blocking_ticket_ids;serializer:json"`
+	CreatedAt         time.Time
 }
