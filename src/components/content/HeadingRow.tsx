@@ -7,6 +7,7 @@ import type {TextVariant} from '../../config/typography';
 import type {Action} from '../controls/Action';
 import {TextLink} from '../controls/TextLink';
 import {Typography} from './Typography';
+import {wrappingRowText} from './wrappingRowText';
 
 interface Props {
   title: string;
@@ -32,7 +33,7 @@ export function HeadingRow({
         variant={variant}
         color={color}
         numberOfLines={maxLineCount}
-        style={styles.title}>
+        style={wrappingRowText}>
         {title}
       </Typography>
       {meta !== undefined && (
@@ -52,5 +53,4 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     columnGap: spacing.row,
   },
-  title: {flexGrow: 1, flexShrink: 1},
 });

@@ -5,6 +5,7 @@ import {spacing} from '../../config/metrics';
 import type {TextVariant} from '../../config/typography';
 import {Icon} from './Icon';
 import {Typography} from './Typography';
+import {wrappingRowText} from './wrappingRowText';
 
 const MIN_TEXT_WIDTH = 110;
 
@@ -40,7 +41,8 @@ export function RowContent({
     <View style={styles.row}>
       {leading}
       <View style={[styles.wrappingRow, styles.body]}>
-        <View style={[styles.text, {flexBasis: MIN_TEXT_WIDTH * fontScale}]}>
+        <View
+          style={[wrappingRowText, {flexBasis: MIN_TEXT_WIDTH * fontScale}]}>
           <View style={styles.wrappingRow}>
             <Typography
               variant={titleVariant}
@@ -77,6 +79,5 @@ const styles = StyleSheet.create({
     rowGap: 2,
   },
   body: {flex: 1},
-  text: {flexGrow: 1, flexShrink: 1},
   title: {maxWidth: '100%'},
 });

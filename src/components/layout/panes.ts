@@ -15,9 +15,10 @@ export function useIsTwoPane(): boolean {
   return width >= TWO_PANE_MIN_SIZE.width && height >= TWO_PANE_MIN_SIZE.height;
 }
 
-/** True on a phone in landscape, where the keyboard leaves room for a single field. */
+/** True on a phone in landscape or at a large font size, where the keyboard leaves room for a single field. */
 export function useIsShortWindow(): boolean {
-  return useWindowDimensions().height <= MAX_SHORT_WINDOW_HEIGHT;
+  const {height, fontScale} = useWindowDimensions();
+  return height <= MAX_SHORT_WINDOW_HEIGHT * Math.max(1, fontScale);
 }
 
 export function useHasDetailColumns(): boolean {

@@ -6,6 +6,7 @@ import {radii, spacing} from '../../config/metrics';
 import {useThemeColors} from '../../config/theme';
 import {Icon, type IconName} from '../content/Icon';
 import {Typography} from '../content/Typography';
+import {wrappingRowText} from '../content/wrappingRowText';
 import {OpacityPressable} from '../controls/OpacityPressable';
 
 export interface BannerProps {
@@ -37,7 +38,10 @@ export function Banner({
       style={[styles.banner, {backgroundColor: colors[background]}]}>
       <Icon name={icon} size={18} color={foreground} />
       <View style={styles.body}>
-        <Typography variant="secondary" color={foreground} style={styles.text}>
+        <Typography
+          variant="secondary"
+          color={foreground}
+          style={wrappingRowText}>
           <Typography variant="secondaryBold" color={foreground}>
             {title}
           </Typography>
@@ -82,6 +86,5 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     columnGap: spacing.small,
   },
-  text: {flexGrow: 1, flexShrink: 1},
   underlined: {textDecorationLine: 'underline'},
 });
