@@ -13,6 +13,13 @@ export function useUploads(predicate: (upload: Upload) => boolean): Upload[] {
   );
 }
 
+export function useIsPickerOpen(): boolean {
+  return useStore(
+    useWorkspaceRuntime().uploads.stateStore,
+    ({pickerTarget}) => pickerTarget !== null,
+  );
+}
+
 export function useUploadPercent(uploadId: string): number {
   return useStore(
     useWorkspaceRuntime().uploads.progressStore,

@@ -19,6 +19,17 @@ async function saveStaleTitle(theirFields: object) {
   return getServerTicket;
 }
 
+/** The user takes the ticket offline, while another member takes it on the server. */
+async function queueStaleAssignment() {
+  const {server, services, linkPath} = await renderTicketDetail();
+  await act(async () => services.connectivity.setConnected(false));
+  await pressButton('Unassigned: Assign to me');
+  await server
+    .createClient(adminUser)
+    .patch(`/${linkPath}`, {version: 1, assigneeId: adminUser.id});
+  return services;
+}
+
 test('shows who changed the title, and both values', async () => {
   await saveStaleTitle({title: 'Tray 2 jams'});
 
@@ -70,12 +81,7 @@ test('Reload keeps both changes when they concern different fields', async () =>
 });
 
 test('opens on the detail after reconnecting, and names referenced records', async () => {
-  const {server, services, linkPath} = await renderTicketDetail();
-  await act(async () => services.connectivity.setConnected(false));
-  await pressButton('Unassigned: Assign to me');
-  await server
-    .createClient(adminUser)
-    .patch(`/${linkPath}`, {version: 1, assigneeId: adminUser.id});
+  const services = await queueStaleAssignment();
 
   await act(async () => services.connectivity.setConnected(true));
 
@@ -85,4 +91,15 @@ test('opens on the detail after reconnecting, and names referenced records', asy
   expect(
     screen.getByLabelText('Your assignee: Workspace Owner'),
   ).toBeOnTheScreen();
+});
+
+test('does not open over another sheet', async () => {
+  const services = await queueStaleAssignment();
+  await pressButton('Add cost');
+
+  await act(async () => services.connectivity.setConnected(true));
+  await screen.findByText('Your edit is not saved yet');
+  await act(() => new Promise(resolve => setTimeout(resolve, 1000)));
+
+  expect(screen.queryByText('Changed by someone else')).toBeNull();
 });
