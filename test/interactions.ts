@@ -1,7 +1,10 @@
 import {screen, userEvent} from '@testing-library/react-native';
 
 /** Presses the last control that has `role` and `name`. An open sheet comes last, so its control wins. */
-export async function pressControl(role: string, name: string | RegExp): Promise<void> {
+export async function pressControl(
+  role: string,
+  name: string | RegExp,
+): Promise<void> {
   const controls = await screen.findAllByRole(role, {name});
   await userEvent.press(controls.at(-1)!);
 }
