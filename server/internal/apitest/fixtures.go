@@ -39,6 +39,14 @@ func (c *Client) AddMember(displayName string, role api.Role) *Client {
 	return client
 }
 
+// InviteMember invites the user of invitee, accepts as that user, and returns their client for this workspace.
+func (c *Client) InviteMember(invitee *Client, role api.Role) *Client {
+	c.t.Helper()
+	id := c.CreateRecord("/invitations", Body{"email": invitee.User.Email, "role": role})
+	RequireStatus(c.t, invitee.WithoutWorkspace().Post("/invitations/"+id.String()+"/accept", nil), http.StatusOK)
+	return invitee.WithWorkspace(c.WorkspaceID)
+}
+
 // GetActor returns the actor with which a test calls a service directly.
 func (c *Client) GetActor() changefeed.Actor {
 	return changefeed.Actor{WorkspaceID: c.WorkspaceID, UserID: c.User.ID}

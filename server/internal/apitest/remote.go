@@ -31,11 +31,3 @@ func NewRemoteClient(t *testing.T, baseURL, accessToken string) *Client {
 	}
 	return client
 }
-
-// InviteMember invites the user of invitee, accepts as that user, and returns their client for this workspace.
-func (c *Client) InviteMember(invitee *Client, role api.Role) *Client {
-	c.t.Helper()
-	id := c.CreateRecord("/invitations", Body{"email": invitee.User.Email, "role": role})
-	RequireStatus(c.t, invitee.WithoutWorkspace().Post("/invitations/"+id.String()+"/accept", nil), http.StatusOK)
-	return invitee.WithWorkspace(c.WorkspaceID)
-}

@@ -14,19 +14,19 @@ import (
 
 // Limits of a table. The header and empty rows do not count as rows.
 const (
-	MaxRowCount    = 20_000
-	MaxColumnCount = 500
-	// MaxLineBytes is checked before parsing, which takes about 90 bytes of memory per cell.
-	MaxLineBytes = 100_000
+	maxRowCount    = 20_000
+	maxColumnCount = 500
+	// maxLineBytes is checked before parsing, which takes about 90 bytes of memory per cell.
+	maxLineBytes = 100_000
 )
 
 // Errors of Read, beside *QuoteError.
 var (
 	ErrEncoding       = errors.New("the file is not valid Unicode text: save it as CSV UTF-8")
 	ErrNoRows         = errors.New("the file has no rows below a header")
-	ErrTooManyRows    = fmt.Errorf("the file has more than %d rows", MaxRowCount)
-	ErrLineTooLong    = fmt.Errorf("the file has a line of more than %d bytes", MaxLineBytes)
-	ErrTooManyColumns = fmt.Errorf("the file has more than %d columns", MaxColumnCount)
+	ErrTooManyRows    = fmt.Errorf("the file has more than %d rows", maxRowCount)
+	ErrLineTooLong    = fmt.Errorf("the file has a line of more than %d bytes", maxLineBytes)
+	ErrTooManyColumns = fmt.Errorf("the file has more than %d columns", maxColumnCount)
 )
 
 // Table is the header of a file and the non-empty rows below it.
@@ -62,7 +62,7 @@ func Read(content []byte, isKnownColumn func(name string) bool) (Table, error) {
 		return Table{}, err
 	}
 	for line := range strings.Lines(text) {
-		if len(line) > MaxLineBytes {
+		if len(line) > maxLineBytes {
 			return Table{}, ErrLineTooLong
 		}
 	}
@@ -71,7 +71,7 @@ func Read(content []byte, isKnownColumn func(name string) bool) (Table, error) {
 	if strings.ContainsRune(strings.Join(header.Cells, ""), 0) {
 		return Table{}, ErrEncoding
 	}
-	if len(header.Cells) > MaxColumnCount {
+	if len(header.Cells) > maxColumnCount {
 		return Table{}, ErrTooManyColumns
 	}
 	rows, err := readRowsBelow(header, text)
@@ -101,7 +101,7 @@ func readRowsBelow(header headerCandidate, text string) ([]Row, error) {
 			continue
 		case err != nil:
 			return nil, err
-		case len(rows) == MaxRowCount:
+		case len(rows) == maxRowCount:
 			return nil, ErrTooManyRows
 		}
 		rows = append(rows, row)

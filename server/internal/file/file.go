@@ -16,8 +16,7 @@ import (
 )
 
 const (
-	// MaxSizeBytes is the size limit of a file.
-	MaxSizeBytes = 5 << 20
+	maxSizeBytes = 5 << 20
 	// ChunkSizeBytes is the decoded size of every chunk but the last.
 	ChunkSizeBytes = 700 << 10
 

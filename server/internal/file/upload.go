@@ -56,8 +56,8 @@ func (s *Service) CreateFile(ctx context.Context, actor changefeed.Actor, reques
 func checkFileRequest(request api.FileCreate) error {
 	isDocument := request.Kind == api.FileKindDocument
 	switch {
-	case request.SizeBytes > MaxSizeBytes:
-		return apperror.New(api.ErrorCodePayloadTooLarge, "sizeBytes is %d: the limit is %d", request.SizeBytes, MaxSizeBytes)
+	case request.SizeBytes > maxSizeBytes:
+		return apperror.New(api.ErrorCodePayloadTooLarge, "sizeBytes is %d: the limit is %d", request.SizeBytes, maxSizeBytes)
 	case request.SizeBytes < 1:
 		return apperror.NewFieldError("sizeBytes", "min=1")
 	case request.ParentType == api.FileParentTypeAsset && !isDocument:

@@ -32,8 +32,8 @@ const Timeout = 90 * time.Second
 // PollInterval separates the checks of a wait.
 const PollInterval = 50 * time.Millisecond
 
-// GetSigningKey returns the same key for all tests of a package.
-var GetSigningKey = sync.OnceValues(func() (*rsa.PrivateKey, error) { return rsa.GenerateKey(rand.Reader, 2048) })
+// getSigningKey returns the same key for all tests of a package.
+var getSigningKey = sync.OnceValues(func() (*rsa.PrivateKey, error) { return rsa.GenerateKey(rand.Reader, 2048) })
 
 // Server is app.Serve on the database of databasetest.RunTests. Like replicas, all
 // running Servers send each other's mails, so a test that reads Inbox must not be parallel.
@@ -51,7 +51,7 @@ type Option func(options *app.ServerOptions)
 // StartServer returns a running Server with a Redis of its own.
 func StartServer(t *testing.T, options ...Option) *Server {
 	t.Helper()
-	signingKey, err := GetSigningKey()
+	signingKey, err := getSigningKey()
 	require.NoError(t, err)
 	listener := ListenOnLoopback(t)
 	server := &Server{Inbox: StartInbox(t)}

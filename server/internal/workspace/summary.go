@@ -25,8 +25,8 @@ type Summary struct {
 	MemberCount int
 }
 
-// FindSummary returns a workspace of userID, or a workspace_not_found rejection.
-func FindSummary(db *gorm.DB, workspaceID, userID uuid.UUID) (*Summary, error) {
+// findSummary returns a workspace of userID, or a workspace_not_found rejection.
+func findSummary(db *gorm.DB, workspaceID, userID uuid.UUID) (*Summary, error) {
 	var summary Summary
 	err := selectSummaries(db, userID).Where("workspaces.id = ?", workspaceID).Take(&summary).Error
 	if errors.Is(err, gorm.ErrRecordNotFound) {

@@ -41,7 +41,7 @@ func (s *MemberService) AcceptInvitation(ctx context.Context, userID, id uuid.UU
 	if err != nil {
 		return nil, err
 	}
-	return FindSummary(db, actor.WorkspaceID, userID)
+	return findSummary(db, actor.WorkspaceID, userID)
 }
 
 // DeclineInvitation deletes an invitation to the user's address.

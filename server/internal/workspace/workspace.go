@@ -46,7 +46,7 @@ func (s *Service) CreateWorkspace(ctx context.Context, actor changefeed.Actor, r
 	if err != nil && !database.IsDuplicateKey(err) {
 		return nil, err
 	}
-	summary, err := FindSummary(db, workspace.ID, actor.UserID)
+	summary, err := findSummary(db, workspace.ID, actor.UserID)
 	if apperror.HasCode(err, api.ErrorCodeWorkspaceNotFound) {
 		return nil, apperror.New(api.ErrorCodeAlreadyExists, "a workspace with id %s already exists", workspace.ID)
 	}
@@ -89,12 +89,12 @@ func (s *Service) UpdateWorkspace(ctx context.Context, actor changefeed.Actor, p
 	if err != nil {
 		return nil, err
 	}
-	return FindSummary(s.db.WithContext(ctx), actor.WorkspaceID, actor.UserID)
+	return findSummary(s.db.WithContext(ctx), actor.WorkspaceID, actor.UserID)
 }
 
 // GetRevision returns the latest revision, or a workspace_not_found rejection if the actor is no member.
 func (s *Service) GetRevision(ctx context.Context, actor changefeed.Actor) (int64, error) {
-	summary, err := FindSummary(s.db.WithContext(ctx), actor.WorkspaceID, actor.UserID)
+	summary, err := findSummary(s.db.WithContext(ctx), actor.WorkspaceID, actor.UserID)
 	if err != nil {
 		return 0, err
 	}

@@ -33,18 +33,27 @@ func TestResetReplacesThePasswordAndEndsSessions(t *testing.T) {
 	assert.Equal(t, http.StatusSeeOther, login.SubmitPassword(email, newPassword).Status)
 }
 
-func TestResetCodeWorksOnceAndOnlyForItsAddress(t *testing.T) {
+func TestResetCodeWorksOnce(t *testing.T) {
 	server := servertest.StartServer(t)
 	email := server.CreateUser()
 	page := requestReset(server.StartLogin(), email)
 	code := server.Inbox.WaitForCode(email)
 
-	otherAddressPage := page.SubmitForm("Save and sign in", servertest.Fields{"email": server.CreateUser(), "code": code, "password": newPassword})
 	firstUsePage, secondUsePage := confirmReset(page, code), confirmReset(page, code)
 
-	assert.Contains(t, otherAddressPage.Text, invalidCodeText)
 	assert.NotEmpty(t, firstUsePage.AppParameters.Get("code"))
 	assert.Contains(t, secondUsePage.Text, invalidCodeText)
+}
+
+func TestResetCodeIsRefusedForAnotherAddress(t *testing.T) {
+	server := servertest.StartServer(t)
+	email := server.CreateUser()
+	page := requestReset(server.StartLogin(), email)
+	code := server.Inbox.WaitForCode(email)
+
+	page = page.SubmitForm("Save and sign in", servertest.Fields{"email": server.CreateUser(), "code": code, "password": newPassword})
+
+	assert.Contains(t, page.Text, invalidCodeText)
 }
 
 func TestResetPageRevealsNothingAboutTheAddress(t *testing.T) {
