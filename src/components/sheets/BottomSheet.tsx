@@ -1,10 +1,11 @@
-import {type ReactElement, type ReactNode, useState} from 'react';
+import {type ReactElement, type ReactNode, useEffect, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import ActionSheet from 'react-native-actions-sheet';
 
 import {spacing} from '../../config/metrics';
 import {useThemeColors} from '../../config/theme';
 import type {Action} from '../controls/Action';
+import {useDoubleTapGuard} from '../controls/useDoubleTapGuard';
 import {RevealViewContext} from '../layout/useScrollReveal';
 import {SheetHeading} from './SheetHeading';
 import {SheetLayout} from './SheetLayout';
@@ -41,6 +42,14 @@ export function BottomSheet({
   // need not cause. So each layout of the window alters the padding by one unit.
   const [windowLayoutCount, setWindowLayoutCount] = useState(0);
   const paddingBottom = spacing.card + (windowLayoutCount % 2);
+  const {recordTap, runUnlessDoubleTap} = useDoubleTapGuard();
+
+  useEffect(() => {
+    if (sheetProps.isOpen) {
+      recordTap();
+    }
+  }, [sheetProps.isOpen, recordTap]);
+
   return (
     <ActionSheet
       key={key}
@@ -55,7 +64,11 @@ export function BottomSheet({
       }
       overlayColor={colors.backdrop}
       defaultOverlayOpacity={1}
-      backdropProps={{role: 'button', 'aria-label': 'Dismiss'}}
+      backdropProps={{
+        role: 'button',
+        'aria-label': 'Dismiss',
+        onPress: () => runUnlessDoubleTap(sheetProps.onDismiss),
+      }}
       indicatorStyle={{...styles.handle, backgroundColor: colors.outline}}
       containerStyle={{
         ...sheetStyles.surface,

@@ -1,6 +1,7 @@
 import {type ReactElement, useRef} from 'react';
 import type {TextInput} from 'react-native';
 
+import {useDoubleTapGuard} from '../../components/controls/useDoubleTapGuard';
 import {FieldGroup} from '../../components/forms/FieldGroup';
 import {FieldRow} from '../../components/forms/FieldRow';
 import {useSnackbar} from '../../components/states/useSnackbar';
@@ -19,8 +20,10 @@ export function AssetEditorScreen({
   const editor = useAssetEditor(route.params?.assetId);
   const showSnackbar = useSnackbar();
   const inventoryNoRef = useRef<TextInput>(null);
+  const {recordTap, runUnlessDoubleTap} = useDoubleTapGuard();
 
   async function saveAndAddAnother(): Promise<void> {
+    recordTap();
     const {values} = editor.formik;
     if (await editor.saveAndAddAnother(getNextDeviceValues(values))) {
       showSnackbar(`${values.inventoryNo.trim()} saved`);
@@ -37,7 +40,7 @@ export function AssetEditorScreen({
         editor.isNew
           ? {
               label: 'Save and add another',
-              onPress: () => void saveAndAddAnother(),
+              onPress: () => runUnlessDoubleTap(() => void saveAndAddAnother()),
             }
           : undefined
       }>

@@ -2,6 +2,7 @@ import type {ReactElement} from 'react';
 import {StyleSheet, TextInput, View} from 'react-native';
 
 import {IconAction} from '../../../components/controls/IconAction';
+import {useDoubleTapGuard} from '../../../components/controls/useDoubleTapGuard';
 import {Notice} from '../../../components/states/Notice';
 import {spacing, TOUCH_TARGET_SIZE} from '../../../config/metrics';
 import {useThemeColors} from '../../../config/theme';
@@ -20,11 +21,13 @@ interface Props {
 export function CommentBar({ticketId, selection, onSent}: Props): ReactElement {
   const colors = useThemeColors();
   const {addComment} = useTicketActions(ticketId);
+  const {recordTap, runUnlessDoubleTap} = useDoubleTapGuard();
   const {text, setText, error, submitText} = useTextForm({
     draftName: 'comment',
     ticketId,
     field: commentField,
     onSubmit(body) {
+      recordTap();
       addComment(body);
       onSent();
     },
@@ -40,7 +43,7 @@ export function CommentBar({ticketId, selection, onSent}: Props): ReactElement {
   const cameraAction = {
     icon: 'camera',
     label: 'Take photo',
-    onPress: selection.takePhoto,
+    onPress: () => runUnlessDoubleTap(selection.takePhoto),
   } as const;
   const sendAction = {
     icon: 'send',

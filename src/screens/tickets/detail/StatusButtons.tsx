@@ -3,6 +3,7 @@ import {useWindowDimensions} from 'react-native';
 
 import {ActionButton} from '../../../components/controls/ActionButton';
 import {ButtonRow} from '../../../components/controls/ButtonRow';
+import {useDoubleTapGuard} from '../../../components/controls/useDoubleTapGuard';
 import type {LocalTicket} from '../../../domain/records';
 import {useTicketCommands} from './useTicketCommands';
 
@@ -18,6 +19,13 @@ export function StatusButtons({ticket, onCloseTicket}: Props): ReactElement {
   const {editTicket, startTicket} = useTicketCommands(ticket.id);
   const {width} = useWindowDimensions();
   const sizing = width < MIN_EQUAL_SIZING_WIDTH ? 'content' : 'equal';
+  const {recordTap, runUnlessDoubleTap} = useDoubleTapGuard();
+
+  function handleStartPress(): void {
+    recordTap();
+    startTicket();
+  }
+
   if (ticket.status === 'open') {
     return (
       <ButtonRow sizing={sizing}>
@@ -28,7 +36,7 @@ export function StatusButtons({ticket, onCloseTicket}: Props): ReactElement {
           accessibleLabel="Close ticket"
           onPress={onCloseTicket}
         />
-        <ActionButton icon="play" label="Start" onPress={startTicket} />
+        <ActionButton icon="play" label="Start" onPress={handleStartPress} />
       </ButtonRow>
     );
   }
@@ -40,7 +48,11 @@ export function StatusButtons({ticket, onCloseTicket}: Props): ReactElement {
         label="Edit"
         onPress={editTicket}
       />
-      <ActionButton icon="check" label="Close ticket" onPress={onCloseTicket} />
+      <ActionButton
+        icon="check"
+        label="Close ticket"
+        onPress={() => runUnlessDoubleTap(onCloseTicket)}
+      />
     </ButtonRow>
   );
 }
