@@ -77,6 +77,13 @@ export function getRecordName(record: ListedRecord): string {
   return 'name' in record ? record.name : record.title;
 }
 
+/** Returns the name, with the inventory number for an asset, because identical devices share a name. */
+export function getRecordLabel(record: ListedRecord): string {
+  return 'inventoryNo' in record
+    ? `${record.name} (${record.inventoryNo})`
+    : getRecordName(record);
+}
+
 /** Compares two JSON values, such as a text or a list of statuses. */
 export function isSameValue(left: unknown, right: unknown): boolean {
   return left === right || JSON.stringify(left) === JSON.stringify(right);

@@ -18,7 +18,7 @@ async function chooseMenuItem(label: string): Promise<void> {
 
 async function confirmDeletion(): Promise<void> {
   await chooseMenuItem('Delete');
-  await screen.findByText('Delete Floor 2 printer?');
+  await screen.findByText('Delete Floor 2 printer (PR-0007)?');
   await pressButton('Delete');
 }
 
@@ -37,6 +37,16 @@ test('lists only the unclosed tickets of the asset', async () => {
   });
 
   expect(screen.getByText(/^Paper/)).toHaveTextContent('Paper jam');
+});
+
+test('its tickets name the asset with its inventory number', async () => {
+  await renderAssetDetail(printer, {tickets: [openTicket]});
+
+  await pressButton(/Paper jam/);
+
+  expect(
+    await screen.findByLabelText('Asset: Floor 2 printer (PR-0007)'),
+  ).toBeOnTheScreen();
 });
 
 test('starts a ticket with the asset and its site', async () => {

@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 
 import {getParentResource} from '../../domain/files';
 import type {Upload} from '../../domain/files';
-import {getRecordName} from '../../domain/records';
+import {getRecordLabel} from '../../domain/records';
 import {useRecord} from '../../hooks/useRecords';
 import {FILE_KIND_LABELS} from '../../utils/fileText';
 import {UploadRow} from './UploadRow';
@@ -17,7 +17,7 @@ interface Props {
 export function PendingUploadRow({upload, menu}: Props): ReactElement {
   const parent = useRecord(getParentResource(upload), upload.parentId);
   const title = parent
-    ? `${FILE_KIND_LABELS[upload.kind]} for ${'number' in parent && parent.number ? '#' + parent.number : getRecordName(parent)}`
+    ? `${FILE_KIND_LABELS[upload.kind]} for ${'number' in parent && parent.number ? '#' + parent.number : getRecordLabel(parent)}`
     : upload.fileName;
   return <UploadRow upload={upload} menu={menu} title={title} iconSize={44} />;
 }

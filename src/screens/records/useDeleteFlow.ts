@@ -2,7 +2,7 @@ import type {MenuItem} from '../../components/sheets/ActionMenu';
 import type {ConfirmPromptProps} from '../../components/sheets/ConfirmPrompt';
 import {useSheet} from '../../components/sheets/useSheet';
 import {useSnackbar} from '../../components/states/useSnackbar';
-import {getRecordName, type ListedRecord} from '../../domain/records';
+import {getRecordLabel, type ListedRecord} from '../../domain/records';
 import type {ListedTicket} from '../../domain/ticketKeys';
 import {
   type DeletableResource,
@@ -34,7 +34,7 @@ export function useDeleteFlow({
   );
   const showSnackbar = useSnackbar();
   const prompt = useSheet();
-  const name = getRecordName(record);
+  const name = getRecordLabel(record);
 
   async function deleteAndReport(): Promise<void> {
     const outcome = await attemptDeletion();

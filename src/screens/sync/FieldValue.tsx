@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {View} from 'react-native';
 
 import {Typography} from '../../components/content/Typography';
-import {getRecordName, REFERENCE_FIELDS} from '../../domain/records';
+import {getRecordLabel, REFERENCE_FIELDS} from '../../domain/records';
 import {useRecord} from '../../hooks/useRecords';
 import {formatFieldValue} from './fieldText';
 
@@ -20,7 +20,7 @@ function useValueText(name: string, value: unknown): string {
   if (referencedId === null) {
     return formatFieldValue(name, value) || 'None';
   }
-  return record ? getRecordName(record) : 'No longer exists';
+  return record ? getRecordLabel(record) : 'No longer exists';
 }
 
 /** The text is selectable, so that the user can copy it before giving it up. */

@@ -91,7 +91,7 @@ test('a used inventory number offers Edit, which shows the error beside the fiel
     async () => {},
   );
 
-  await pressButton('Edit: Edit to asset “Core switch”');
+  await pressButton('Edit: Edit to asset “Core switch (LT-0420)”');
   await screen.findByText('Edit asset');
   expect(screen.getByText('Inventory number already used')).toBeOnTheScreen();
   await fillField('Inventory number', 'LT-0421');

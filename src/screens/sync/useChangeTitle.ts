@@ -1,4 +1,4 @@
-import {getRecordName} from '../../domain/records';
+import {getRecordLabel} from '../../domain/records';
 import type {
   EditableResource,
   FieldValues,
@@ -42,12 +42,12 @@ function describeRecord(
   }
   // A deleted record's name survives in the base, and an unsaved one's in the draft.
   const fields = {...change.base?.fields, ...change.values};
-  const name = record ? getRecordName(record) : (fields.name ?? fields.title);
+  const name = record ? getRecordLabel(record) : (fields.name ?? fields.title);
   const noun = RESOURCE_NOUNS[change.resource];
   return name ? `${noun} “${name}”` : noun;
 }
 
-/** `Edit to #1042` or `New asset “Loan laptop”` */
+/** `Edit to #1042` or `New asset “Loan laptop (LT-0420)”` */
 export function useChangeTitle(change: Change): string {
   const record = useRecord(change.resource, change.recordId);
   return `${TITLE_PREFIXES[change.kind]} ${describeRecord(change, record)}`;

@@ -1,4 +1,4 @@
-import {getRecordName} from '../../domain/records';
+import {getRecordLabel} from '../../domain/records';
 import type {ListedRecord} from '../../domain/records';
 import type {TicketFilter} from '../../domain/ticketFilter';
 import {formatPriorities} from '../../domain/ticketPriority';
@@ -27,7 +27,7 @@ function describeReference(
   }
   return 'removedAt' in record && record.removedAt !== null
     ? {label: `${record.displayName} (former member)`, isMissing: true}
-    : {label: getRecordName(record)};
+    : {label: getRecordLabel(record)};
 }
 
 /** Names the criteria that `filter` sets, apart from `text`, `statuses` and `unassigned`. */

@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 
 import {DetailField} from '../../../components/content/DetailField';
 import {DetailGrid} from '../../../components/content/DetailGrid';
-import type {LocalTicket} from '../../../domain/records';
+import {getRecordLabel, type LocalTicket} from '../../../domain/records';
 import {useRecord} from '../../../hooks/useRecords';
 import {useWorkspaceNavigation} from '../../../navigation/useWorkspaceNavigation';
 import {useTicketCommands} from './useTicketCommands';
@@ -40,7 +40,9 @@ export function ReferenceFields({ticket}: {ticket: LocalTicket}): ReactElement {
       <DetailField
         icon="laptop"
         label={!asset && ticket.deletedAssetLabel ? 'Deleted asset' : 'Asset'}
-        value={asset?.name ?? ticket.deletedAssetLabel ?? 'None'}
+        value={
+          asset ? getRecordLabel(asset) : (ticket.deletedAssetLabel ?? 'None')
+        }
         onPress={
           asset &&
           (() => navigation.navigate('AssetDetail', {assetId: asset.id}))
