@@ -17,7 +17,6 @@ import {useWorkspaceRuntime} from './useRuntime';
 
 interface PendingChangeActions {
   retryMutation: (mutation: Mutation) => void;
-  reopenTicket: (ticketId: string) => void;
   recreateRecord: (rejected: Mutation) => void;
   canDiscard: (mutation: Mutation) => boolean;
   getDiscardScope: (mutation: Mutation) => DiscardScope;
@@ -50,7 +49,6 @@ export function usePendingChangeActions(): PendingChangeActions {
   const runtime = useWorkspaceRuntime();
   return {
     retryMutation: ({id}) => retryMutation(runtime, id),
-    reopenTicket: runtime.writes.reopenTicket,
     recreateRecord: rejected => recreateRecord(runtime, rejected),
     canDiscard,
     getDiscardScope: mutation => getDiscardScope(runtime, mutation),

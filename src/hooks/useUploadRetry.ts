@@ -19,7 +19,7 @@ export function useUploadRetry(): UploadRetry {
   const showSnackbar = useSnackbar();
 
   function retryUploads(failedUploads: readonly Upload[]): void {
-    if (!canRetry) {
+    if (!canRetry && failedUploads.length > 0) {
       showSnackbar(
         'No connection. Your files stay on this device until you retry.',
       );

@@ -1,10 +1,12 @@
-import {screen, waitFor} from '@testing-library/react-native';
+import {act, screen, waitFor} from '@testing-library/react-native';
 
 import {adminUser, buildAsset} from '../../../test/factories';
 import {FakeServer} from '../../../test/fakeServer/FakeServer';
 import {createFakeServices} from '../../../test/fakeServices/createFakeServices';
 import {fillField, pressButton} from '../../../test/interactions';
+import {queuePhoto} from '../../../test/pickers';
 import {launchApp} from '../../../test/renderApp';
+import {renderTicketDetail} from '../../../test/renderTicketDetail';
 import {startRuntime} from '../../../test/startRuntime';
 import {
   asset,
@@ -82,6 +84,29 @@ test('a comment on a ticket that was closed meanwhile offers Reopen', async () =
   expect(server.workspace.listRecords('tickets')).toMatchObject([
     {status: 'open', comments: [{body: 'Still jams'}]},
   ]);
+});
+
+test('Reopen also retries the failed uploads of the ticket', async () => {
+  const {server, services, getServerTicket} = await renderTicketDetail();
+  await act(async () => services.connectivity.setConnected(false));
+  queuePhoto(services);
+  await pressButton('Take photo');
+  await screen.findByText('1 image was not uploaded');
+  await fillField('Add comment', 'Still jams');
+  await pressButton('Send comment');
+  await server
+    .createClient(adminUser)
+    .post(`/tickets/${getServerTicket().id}/close`, {
+      version: 1,
+      resolution: 'Their fix',
+    });
+  await act(async () => services.connectivity.setConnected(true));
+
+  await pressButton(/needs your attention/);
+  await pressButton('Reopen: Comment on #1');
+
+  await screen.findByText('Everything is synced');
+  expect(getServerTicket().files).toMatchObject([{fileName: 'rack.jpg'}]);
 });
 
 test('a used inventory number offers Edit, which shows the error beside the field', async () => {

@@ -1,8 +1,8 @@
 import type {ReactElement} from 'react';
 
 import {Notice} from '../../components/states/Notice';
-import {usePendingChangeActions} from '../../hooks/usePendingChanges';
 import type {EditorStatus} from '../../hooks/useRecordEditor';
+import {useUploadRetry} from '../../hooks/useUploadRetry';
 import type {Rejection} from '../../sync/outbox/Mutation';
 import {describeRejection} from './mutationText';
 
@@ -12,11 +12,11 @@ interface Props {
 }
 
 export function RejectionNotice({editor, rejection}: Props): ReactElement {
-  const {reopenTicket} = usePendingChangeActions();
+  const {reopenAndRetry} = useUploadRetry();
   const reopenAction = {
     label: 'Reopen and save',
     onPress: () => {
-      reopenTicket(editor.recordId);
+      reopenAndRetry(editor.recordId);
       editor.finishEditing();
     },
   };

@@ -4,6 +4,7 @@ import {
   usePendingChangeActions,
   useRemedy,
 } from '../../hooks/usePendingChanges';
+import {useUploadRetry} from '../../hooks/useUploadRetry';
 import {useWorkspaceNavigation} from '../../navigation/useWorkspaceNavigation';
 import type {Mutation} from '../../sync/outbox/Mutation';
 import {openEditor} from './openEditor';
@@ -16,6 +17,7 @@ export function useRemedyAction(
   const navigation = useWorkspaceNavigation();
   const showSnackbar = useSnackbar();
   const actions = usePendingChangeActions();
+  const {reopenAndRetry} = useUploadRetry();
   const remedy = useRemedy(rejected);
 
   switch (remedy) {
@@ -33,7 +35,7 @@ export function useRemedyAction(
       return {
         label: 'Reopen',
         onPress() {
-          actions.reopenTicket(rejected.recordId);
+          reopenAndRetry(rejected.recordId);
           showSnackbar('Ticket reopened');
         },
       };

@@ -40,6 +40,44 @@ test('Reopen goes ahead of the comment that a closed ticket refused', async () =
   });
 });
 
+test('a Close behind a refused comment does not conflict with the Reopen', async () => {
+  const {device, closeAsOtherUser, getServerTicket} = await startScenario();
+  await device.setConnected(false);
+  device.sync.writes.addComment(ticket.id, 'Still jams');
+  device.sync.writes.closeTicket(ticket.id, 'Replaced roller');
+  await closeAsOtherUser('Their fix');
+  await device.setConnected(true);
+
+  device.sync.writes.reopenTicket(ticket.id);
+  await flushPromises();
+
+  expect(device.mutations).toEqual([]);
+  expect(getServerTicket().resolution).toBe('Replaced roller');
+});
+
+test('an edit behind a refused comment still conflicts with an edit before the Close', async () => {
+  const {device, otherClient} = await startScenario();
+  await device.setConnected(false);
+  device.sync.writes.addComment(ticket.id, 'Still jams');
+  device.sync.writes.editRecord('tickets', ticket.id, {title: 'My title'});
+  await otherClient.patch(`/tickets/${ticket.id}`, {
+    version: 1,
+    title: 'Their title',
+  });
+  await otherClient.post(`/tickets/${ticket.id}/close`, {
+    version: 2,
+    resolution: 'Their fix',
+  });
+  await device.setConnected(true);
+
+  device.sync.writes.reopenTicket(ticket.id);
+  await flushPromises();
+
+  expect(device.mutations).toMatchObject([
+    {kind: 'edit', rejection: {code: 'stale_version'}},
+  ]);
+});
+
 test('discarding a create discards its dependents and their uploads, and nothing else', async () => {
   const {device} = await startScenario();
   const {writes} = device.sync;

@@ -4,6 +4,7 @@ import {applyTicketMutation} from '../outbox/applyTicketMutation';
 import {
   createMutation,
   hasUnknownOutcome,
+  isVersioned,
   renewMutation,
 } from '../outbox/Mutation';
 import type {Mutation} from '../outbox/Mutation';
@@ -49,6 +50,18 @@ export function canReopenFirst(ticketMutations: readonly Mutation[]): boolean {
   );
 }
 
+/** If the Close is the only change since the base of `mutation`, the user who reopens the ticket has seen them all. */
+function rebaseOverClose(
+  mutation: Mutation,
+  {id, version}: LocalTicket,
+): Mutation {
+  return mutation.recordId === id &&
+    isVersioned(mutation) &&
+    mutation.base.version === version - 1
+    ? {...mutation, base: {...mutation.base, version}}
+    : mutation;
+}
+
 /** Puts a Reopen ahead of the mutations that `closedTicket` has refused or would refuse. */
 export function insertReopen(
   mutations: readonly Mutation[],
@@ -63,9 +76,13 @@ export function insertReopen(
     {kind: 'reopen', base: toRecordBase(closedTicket)},
   );
   return removeRedundantTransitions(
-    mutations.flatMap(mutation =>
-      mutation === firstMutation ? [reopen, renewMutation(mutation)] : mutation,
-    ),
+    mutations
+      .flatMap(mutation =>
+        mutation === firstMutation
+          ? [reopen, renewMutation(mutation)]
+          : mutation,
+      )
+      .map(mutation => rebaseOverClose(mutation, closedTicket)),
     closedTicket,
     userId,
   );
