@@ -25,12 +25,20 @@ export const workspaceSettingsSchema = newWorkspaceSchema.extend({
 
 type InvitationValues = Schemas['InvitationCreate'];
 
+/** Mail programs copy an address as `Name <name@example.com>`. A list of several stays as it is. */
+function removeDisplayName(text: string): string {
+  return /^[^<>]*<([^<>]+)>[\s;]*$/.exec(text)?.[1] ?? text;
+}
+
 export function createInvitationSchema(
   members: Member[],
 ): z.ZodType<InvitationValues, InvitationValues> {
   const memberEmails = members.map(({email}) => foldText(email));
   return z.object({
-    email: createTextField(TEXT_LIMITS.EmailAddress)
+    email: z
+      .string()
+      .transform(removeDisplayName)
+      .pipe(createTextField(TEXT_LIMITS.EmailAddress))
       .pipe(
         z.email({
           pattern: z.regexes.unicodeEmail,

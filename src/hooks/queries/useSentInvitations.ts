@@ -1,4 +1,4 @@
-import {useQuery} from '@tanstack/react-query';
+import {keepPreviousData, useQuery} from '@tanstack/react-query';
 
 import {
   createInvitation,
@@ -7,6 +7,7 @@ import {
 } from '../../api/invitations';
 import type {Invitation, Schemas} from '../../api/types';
 import {useCurrentWorkspace} from '../useCurrentWorkspace';
+import {useMembers} from '../useMembers';
 import {useWorkspaceRuntime} from '../useRuntime';
 
 export interface SentInvitations {
@@ -22,13 +23,16 @@ export interface SentInvitations {
 export function useSentInvitations(): SentInvitations {
   const {client, workspaceId} = useWorkspaceRuntime();
   const isOwner = useCurrentWorkspace().role === 'owner';
+  // Invitations are not in the change feed, but an accepted one arrives as a member.
+  const memberCount = useMembers().length;
   const {
     data = [],
     isLoadingError,
     refetch,
   } = useQuery({
-    queryKey: ['sentInvitations', workspaceId, isOwner],
+    queryKey: ['sentInvitations', workspaceId, isOwner, memberCount],
     queryFn: async () => (isOwner ? listInvitations(client) : []),
+    placeholderData: keepPreviousData,
   });
 
   return {

@@ -1,6 +1,12 @@
-import {screen} from '@testing-library/react-native';
+import {act, screen, waitFor} from '@testing-library/react-native';
 
-import {adminUser, buildInvitation, ownerUser} from '../../../test/factories';
+import {
+  adminUser,
+  buildInvitation,
+  newUser,
+  ownerUser,
+  SERVER_URL,
+} from '../../../test/factories';
 import {FakeServer} from '../../../test/fakeServer/FakeServer';
 import {createFakeServices} from '../../../test/fakeServices/createFakeServices';
 import {fillField, pressButton} from '../../../test/interactions';
@@ -22,10 +28,13 @@ async function submitInvitation(email) {
   await pressButton('Send invitation');
 }
 
-test('lists an invited address, trimmed', async () => {
+test.each([
+  ' night.shift@example.test ',
+  'Shift, Night <night.shift@example.test>; ',
+])('lists the address that was invited as "%s"', async text => {
   await openMembers();
 
-  await submitInvitation(' night.shift@example.test ');
+  await submitInvitation(text);
 
   expect(
     await screen.findByRole('button', {
@@ -53,6 +62,24 @@ test('keeps the typed address when the invitation cannot be sent', async () => {
   await screen.findByText(/No connection to the server/);
   expect(screen.getByLabelText('Email address')).toHaveDisplayValue(
     'night.shift@example.test',
+  );
+});
+
+test('removes an invitation from the list when it is accepted', async () => {
+  const server = await openMembers();
+  await submitInvitation(newUser.email);
+  await screen.findByLabelText(`Actions for ${newUser.email}`);
+  const invitationId = [...server.database.invitations.keys()].at(-1);
+
+  await act(() =>
+    server
+      .createClient(newUser)
+      .post(`/invitations/${invitationId}/accept`, null, {baseURL: SERVER_URL}),
+  );
+
+  await screen.findByText('3 members');
+  await waitFor(() =>
+    expect(screen.getAllByText(newUser.email).length).toBe(1),
   );
 });
 
