@@ -85,7 +85,12 @@ export function useDraftForm<
   });
 
   useLayoutEffect(() => {
-    const {session, recordValues, untouchedValues} = form;
+    const {session, recordValues, untouchedValues, initialValues} = form;
+    // Opening a form with `presetValues` must not alter the restored draft.
+    if (!hasFields(getChangedFields(initialValues, formik.values))) {
+      session.storeValues(session.restoredValues);
+      return;
+    }
     const isTouched = hasFields(
       getChangedFields(untouchedValues, formik.values),
     );

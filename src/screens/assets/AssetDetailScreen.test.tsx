@@ -1,8 +1,12 @@
 import {act, screen, waitFor} from '@testing-library/react-native';
 
-import {buildPrinter, renderAssetDetail} from '../../../test/assetSteps';
+import {
+  buildPrinter,
+  chooseOption,
+  renderAssetDetail,
+} from '../../../test/assetSteps';
 import {buildTicket} from '../../../test/factories';
-import {pressButton} from '../../../test/interactions';
+import {fillField, pressButton} from '../../../test/interactions';
 
 const printer = buildPrinter();
 const openTicket = buildTicket({
@@ -58,6 +62,27 @@ test('starts a ticket with the asset and its site', async () => {
     screen.getByLabelText('Linked asset: Floor 2 printer'),
   ).toBeOnTheScreen();
   expect(screen.getByLabelText('Site: HQ')).toBeOnTheScreen();
+});
+
+test('opening and closing its new ticket leaves an earlier draft unlinked', async () => {
+  await renderAssetDetail(printer);
+  await pressButton('New ticket for this asset');
+  await fillField('Title', 'VPN down');
+  await chooseOption('Linked asset', 'None');
+  await pressButton('Close');
+
+  for (const name of [
+    'New ticket for this asset',
+    'Close',
+    'Back',
+    'Tickets',
+    'Create',
+  ]) {
+    await pressButton(name);
+  }
+
+  expect(screen.getByLabelText('Title')).toHaveDisplayValue('VPN down');
+  expect(screen.getByLabelText('Linked asset: None')).toBeOnTheScreen();
 });
 
 test('deletes after confirmation and returns to the list', async () => {

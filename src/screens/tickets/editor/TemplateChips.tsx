@@ -35,6 +35,9 @@ export function TemplateChips(): ReactElement | null {
   }
 
   function requestTemplate(template: Template | undefined): void {
+    if (template?.id === appliedTemplate?.id) {
+      return;
+    }
     if (hasTypedText) {
       setRequestedTemplate(template);
       prompt.open();

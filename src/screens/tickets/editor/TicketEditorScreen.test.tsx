@@ -59,6 +59,16 @@ test('a template replaces typed text only after a confirmation', async () => {
   expect(await screen.findByDisplayValue('Paper is stuck')).toBeOnTheScreen();
 });
 
+test('pressing the selected template again changes nothing', async () => {
+  await renderNewTicket();
+  await pressControl('checkbox', 'Printer jam');
+  await pressControl('radio', 'Critical');
+
+  await pressControl('checkbox', 'Printer jam');
+
+  expect(screen.getByRole('radio', {name: 'Critical'})).toBeChecked();
+});
+
 test('a short title gets a message and is not sent', async () => {
   const {server} = await renderNewTicket();
 
@@ -71,12 +81,12 @@ test('a short title gets a message and is not sent', async () => {
   expect(server.listRequests('POST /tickets')).toEqual([]);
 });
 
-test('a pasted line break becomes a space in the title', async () => {
+test('a pasted line break or tab becomes a space in the title', async () => {
   await renderNewTicket();
 
-  await fillField('Title', 'VPN\r\ndown');
+  await fillField('Title', 'VPN\r\ndown\tagain');
 
-  expect(screen.getByLabelText('Title')).toHaveProp('value', 'VPN down');
+  expect(screen.getByLabelText('Title')).toHaveProp('value', 'VPN down again');
 });
 
 test('choosing an asset fills an empty site', async () => {

@@ -36,7 +36,7 @@ export function TitleField({ticketId}: {ticketId: string}): ReactElement {
         label="Title"
         placeholder="What is wrong?"
         value={title}
-        onChangeText={text => onChange(text.replace(/[\r\n]+/g, ' '))}
+        onChangeText={text => onChange(text.replace(/[\t\r\n]+/g, ' '))}
         error={error}
         returnKeyType="next"
         submitBehavior="submit"
