@@ -4,6 +4,8 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {Icon, type IconName} from '../components/content/Icon';
 import {Typography} from '../components/content/Typography';
+import {useIsLandscapePhone} from '../components/layout/panes';
+import {useThemeColors} from '../config/theme';
 import {fontFaces, textStyles} from '../config/typography';
 import type {HomeTabParams} from './routes';
 
@@ -27,20 +29,44 @@ type GetTabOptions = (tab: {
   route: {name: keyof HomeTabParams};
 }) => BottomTabNavigationOptions;
 
-export function useTabOptions(): GetTabOptions {
-  const {bottom} = useSafeAreaInsets();
+/** The tab bar is at the bottom, or at the left edge on a phone in landscape. */
+function useTabBarLayout(): BottomTabNavigationOptions {
+  const colors = useThemeColors();
+  const isLandscapePhone = useIsLandscapePhone();
+  const {top, bottom} = useSafeAreaInsets();
   const {fontScale} = useWindowDimensions();
   const labelHeight =
     textStyles.pill.lineHeight * Math.min(fontScale, MAX_LABEL_FONT_SCALE);
 
-  return ({route}) => ({
-    headerShown: false,
-    tabBarAccessibilityLabel: route.name,
-    tabBarLabelPosition: 'below-icon',
+  if (isLandscapePhone) {
+    return {
+      tabBarPosition: 'left',
+      tabBarVariant: 'material',
+      tabBarActiveBackgroundColor: colors.primaryContainer,
+      // The border continues the header behind the status bar, whose icons are white.
+      tabBarStyle: {
+        paddingTop: 0,
+        borderTopWidth: top,
+        borderTopColor: colors.header,
+      },
+      tabBarItemStyle: {marginVertical: 'auto'},
+    };
+  }
+  return {
     tabBarStyle: {
       height: HEIGHT_WITHOUT_LABEL + labelHeight + bottom,
       elevation: 0,
     },
+  };
+}
+
+export function useTabOptions(): GetTabOptions {
+  const tabBarLayout = useTabBarLayout();
+  return ({route}) => ({
+    ...tabBarLayout,
+    headerShown: false,
+    tabBarAccessibilityLabel: route.name,
+    tabBarLabelPosition: 'below-icon',
     tabBarIcon: ({focused}) => (
       <Icon
         name={tabIcons[route.name][focused ? 'focused' : 'unfocused']}

@@ -1,5 +1,5 @@
 import {type ReactElement, useState} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {Calendar} from 'react-native-paper-dates';
 
 import {type DateOnly, parseDateOnly, toDateOnly} from '../../domain/dateOnly';
@@ -30,6 +30,8 @@ export function DateRangeField({
   ...fieldProps
 }: Props): ReactElement {
   const sheet = useSheet();
+  // Calendar keeps its first width, so it is remounted after a rotation.
+  const {width: windowWidth} = useWindowDimensions();
   const [{from, to}, setDraft] = useState(value);
 
   function openCalendar(): void {
@@ -61,6 +63,7 @@ export function DateRangeField({
         footer={<ActionButton label="Done" onPress={applyDraft} />}>
         <View style={styles.calendar}>
           <Calendar
+            key={windowWidth}
             {...calendarProps}
             mode="range"
             startDate={from ? parseDateOnly(from) : undefined}

@@ -12,6 +12,7 @@ import {
 import {OpacityPressable} from '../controls/OpacityPressable';
 import {SearchField, type SearchFieldProps} from '../controls/SearchField';
 import {HeaderSurface} from './HeaderSurface';
+import {useIsLandscapePhone} from './panes';
 
 export interface TabHeaderProps {
   title: string;
@@ -32,10 +33,11 @@ export function TabHeader({
   search,
   filter,
 }: TabHeaderProps): ReactElement {
+  const isSingleRow = useIsLandscapePhone();
   return (
     <HeaderSurface isTall={search !== undefined}>
-      <View style={styles.header}>
-        <View style={styles.row}>
+      <View style={[styles.header, isSingleRow && styles.singleRow]}>
+        <View style={[styles.row, isSingleRow && styles.singleRowTitle]}>
           <View style={styles.fill}>
             <OpacityPressable
               aria-label={`${workspaceName}, switch workspace`}
@@ -66,7 +68,7 @@ export function TabHeader({
           </OpacityPressable>
         </View>
         {search && (
-          <View style={styles.row}>
+          <View style={[styles.row, isSingleRow && styles.singleRowSearch]}>
             <View style={styles.fill}>
               <SearchField {...search} tone="header" />
             </View>
@@ -86,6 +88,9 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.card,
   },
   row: {flexDirection: 'row', alignItems: 'center', gap: spacing.small},
+  singleRow: {flexDirection: 'row'},
+  singleRowTitle: {flex: 2, flexDirection: 'row-reverse', gap: spacing.row},
+  singleRowSearch: {flex: 3},
   fill: {flex: 1},
   // The touch target extends down over the title.
   workspace: {

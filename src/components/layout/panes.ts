@@ -5,6 +5,7 @@ import {LIST_PANE_WIDTH, TWO_PANE_MIN_SIZE} from '../../config/metrics';
 
 const MIN_DETAIL_COLUMNS_WIDTH = 700;
 const MAX_SHORT_WINDOW_HEIGHT = 480;
+const MIN_LANDSCAPE_WIDTH = 560;
 
 export type Pane = 'single' | 'list' | 'detail';
 
@@ -19,6 +20,12 @@ export function useIsTwoPane(): boolean {
 export function useIsShortWindow(): boolean {
   const {height, fontScale} = useWindowDimensions();
   return height <= MAX_SHORT_WINDOW_HEIGHT * Math.max(1, fontScale);
+}
+
+/** True in a short window that is wide enough to put stacked parts side by side. */
+export function useIsLandscapePhone(): boolean {
+  const {width} = useWindowDimensions();
+  return useIsShortWindow() && width >= MIN_LANDSCAPE_WIDTH;
 }
 
 export function useHasDetailColumns(): boolean {

@@ -2,6 +2,7 @@ import {type ReactElement, useState} from 'react';
 
 import {ActionButton} from '../controls/ActionButton';
 import {ButtonRow} from '../controls/ButtonRow';
+import {useIsLandscapePhone} from '../layout/panes';
 import {BottomSheet, type SheetProps} from './BottomSheet';
 import {FilterPanes, type FilterSection} from './FilterPanes';
 import {useCloseThen} from './useCloseThen';
@@ -35,6 +36,7 @@ export function ListFilterSheet<Filter extends object>({
       props.onClosed?.();
     },
   });
+  const isLandscapePhone = useIsLandscapePhone();
   const draft = editedValue ?? value;
   const activeCount = sections.filter(section =>
     section.isActive(draft),
@@ -44,6 +46,14 @@ export function ListFilterSheet<Filter extends object>({
     onApply(draft);
     sheetProps.onDismiss();
   }
+
+  const extraButton = extraAction && (
+    <ActionButton
+      variant="tonal"
+      label={extraAction.label}
+      onPress={() => closeThen(() => extraAction.onPress(draft))}
+    />
+  );
 
   return (
     <BottomSheet
@@ -58,6 +68,7 @@ export function ListFilterSheet<Filter extends object>({
             label="Cancel"
             onPress={sheetProps.onDismiss}
           />
+          {isLandscapePhone && extraButton}
           <ActionButton label="Apply" onPress={applyDraft} />
         </ButtonRow>
       }>
@@ -66,13 +77,7 @@ export function ListFilterSheet<Filter extends object>({
         draft={draft}
         onChange={setEditedValue}
       />
-      {extraAction && (
-        <ActionButton
-          variant="tonal"
-          label={extraAction.label}
-          onPress={() => closeThen(() => extraAction.onPress(draft))}
-        />
-      )}
+      {!isLandscapePhone && extraButton}
     </BottomSheet>
   );
 }

@@ -2,14 +2,14 @@ import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import type {Tone} from '../../config/colors';
-import {radii, spacing} from '../../config/metrics';
-import {useThemeColors} from '../../config/theme';
+import {spacing} from '../../config/metrics';
 import {CenteredMessage} from '../content/CenteredMessage';
 import type {IconName} from '../content/Icon';
-import {IconCircle} from '../content/IconCircle';
 import type {Action} from '../controls/Action';
 import {ActionButton} from '../controls/ActionButton';
 import {TextLink} from '../controls/TextLink';
+import {useIsLandscapePhone} from '../layout/panes';
+import {StateIllustration} from './StateIllustration';
 
 export interface EmptyStateProps {
   icon: IconName;
@@ -29,15 +29,19 @@ export function EmptyState({
   action,
   link,
 }: EmptyStateProps): ReactElement {
-  const colors = useThemeColors();
+  const isLandscapePhone = useIsLandscapePhone();
   return (
-    <View style={styles.state}>
-      <View style={[styles.ring, {borderColor: colors.outline}]}>
-        <IconCircle icon={icon} tone={tone} size={100} />
+    <View style={[styles.state, isLandscapePhone && styles.row]}>
+      <StateIllustration icon={icon} tone={tone} />
+      <View style={styles.body}>
+        <CenteredMessage title={title} message={message} />
+        {action && (
+          <View style={styles.action}>
+            <ActionButton {...action} />
+          </View>
+        )}
+        {link && <TextLink {...link} />}
       </View>
-      <CenteredMessage title={title} message={message} />
-      {action && <ActionButton {...action} />}
-      {link && <TextLink {...link} />}
     </View>
   );
 }
@@ -47,14 +51,16 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    gap: 20,
-    paddingHorizontal: spacing.gutter,
-    paddingVertical: 2 * spacing.gutter,
+    gap: spacing.gutter,
+    padding: spacing.small,
   },
-  ring: {
-    padding: 15,
-    borderWidth: 1,
-    borderStyle: 'dashed',
-    borderRadius: radii.pill,
+  row: {flexDirection: 'row'},
+  body: {
+    flexShrink: 1,
+    alignItems: 'center',
+    gap: spacing.gutter,
+    width: '100%',
+    maxWidth: 340,
   },
+  action: {minWidth: 144},
 });

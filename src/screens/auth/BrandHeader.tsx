@@ -4,6 +4,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {Logo} from '../../components/content/Logo';
 import {Typography} from '../../components/content/Typography';
+import {useIsLandscapePhone} from '../../components/layout/panes';
 import {radii, spacing} from '../../config/metrics';
 import {useThemeColors} from '../../config/theme';
 
@@ -15,27 +16,32 @@ export function BrandHeader(): ReactElement {
   const colors = useThemeColors();
   const {height} = useWindowDimensions();
   const {top} = useSafeAreaInsets();
+  const isLandscapePhone = useIsLandscapePhone();
   return (
     <View
       style={[
         styles.header,
+        isLandscapePhone
+          ? styles.row
+          : {minHeight: height * WINDOW_HEIGHT_FRACTION},
         {
           backgroundColor: colors.header,
-          minHeight: height * WINDOW_HEIGHT_FRACTION,
           paddingTop: top + spacing.gutter,
         },
       ]}>
-      <Logo />
-      <Typography
-        role="heading"
-        variant="display"
-        color="onHeader"
-        maxFontSizeMultiplier={1.5}>
-        Deskrover
-      </Typography>
-      <Typography color="onHeaderVariant" style={styles.tagline}>
-        Your helpdesk, wherever the work is.
-      </Typography>
+      <Logo size={isLandscapePhone ? 72 : undefined} />
+      <View style={!isLandscapePhone && styles.centeredText}>
+        <Typography
+          role="heading"
+          variant="display"
+          color="onHeader"
+          maxFontSizeMultiplier={1.5}>
+          Deskrover
+        </Typography>
+        <Typography color="onHeaderVariant" style={styles.tagline}>
+          Your helpdesk, wherever the work is.
+        </Typography>
+      </View>
     </View>
   );
 }
@@ -51,5 +57,7 @@ const styles = StyleSheet.create({
     borderBottomLeftRadius: radii.header,
     borderBottomRightRadius: radii.header,
   },
+  row: {flexDirection: 'row', gap: spacing.row},
+  centeredText: {alignItems: 'center', gap: 6},
   tagline: {textAlign: 'center'},
 });

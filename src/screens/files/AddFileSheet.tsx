@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 
 import {ActionButton} from '../../components/controls/ActionButton';
+import {useIsLandscapePhone} from '../../components/layout/panes';
 import {BottomSheet} from '../../components/sheets/BottomSheet';
 import type {FileSelection} from '../../hooks/useFileSelection';
 import {AccessDeniedNotice} from './AccessDeniedNotice';
@@ -39,6 +40,7 @@ export function AddFileSheet({
       ...extraTiles,
     );
   }
+  const isSingleRow = useIsLandscapePhone() || tiles.length <= 3;
   return (
     <BottomSheet
       {...sheet.props}
@@ -47,7 +49,7 @@ export function AddFileSheet({
         <ActionButton variant="neutral" label="Cancel" onPress={sheet.close} />
       }>
       <AccessDeniedNotice selection={selection} />
-      <TileGrid columnCount={tiles.length === 3 ? 3 : 2}>
+      <TileGrid columnCount={isSingleRow ? tiles.length : 2}>
         {tiles.map(tile => (
           <SourceTile
             key={tile.label}

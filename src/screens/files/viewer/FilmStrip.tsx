@@ -3,6 +3,7 @@ import type {ReactElement} from 'react';
 import {ScrollView, StyleSheet, useWindowDimensions} from 'react-native';
 
 import {OpacityPressable} from '../../../components/controls/OpacityPressable';
+import {useIsLandscapePhone} from '../../../components/layout/panes';
 import {radii, spacing} from '../../../config/metrics';
 import {useThemeColors} from '../../../config/theme';
 import type {ListedFile} from '../../../domain/files';
@@ -17,7 +18,7 @@ interface Props {
 const THUMBNAIL_SIZE = 52;
 const BORDER_WIDTH = 2;
 const GAP = 4;
-const ITEM_WIDTH = THUMBNAIL_SIZE + 2 * BORDER_WIDTH + GAP;
+const ITEM_SIZE = THUMBNAIL_SIZE + 2 * BORDER_WIDTH + GAP;
 
 export function FilmStrip({
   images,
@@ -25,22 +26,25 @@ export function FilmStrip({
   onSelect,
 }: Props): ReactElement {
   const colors = useThemeColors();
-  const {width} = useWindowDimensions();
+  const {width, height} = useWindowDimensions();
+  const isVertical = useIsLandscapePhone();
   const scrollRef = useRef<ScrollView>(null);
 
   useEffect(() => {
-    const itemCenter = spacing.gutter + (selectedIndex + 0.5) * ITEM_WIDTH;
+    const itemCenter = spacing.gutter + (selectedIndex + 0.5) * ITEM_SIZE;
+    const offset = Math.max(0, itemCenter - (isVertical ? height : width) / 2);
     scrollRef.current?.scrollTo({
-      x: Math.max(0, itemCenter - width / 2),
+      [isVertical ? 'y' : 'x']: offset,
       animated: false,
     });
-  }, [selectedIndex, width]);
+  }, [selectedIndex, isVertical, width, height]);
 
   return (
     <ScrollView
       ref={scrollRef}
-      horizontal
+      horizontal={!isVertical}
       showsHorizontalScrollIndicator={false}
+      showsVerticalScrollIndicator={false}
       style={styles.strip}
       contentContainerStyle={styles.content}>
       {images.map(({id}, index) => (

@@ -47,7 +47,7 @@ export function ImageViewerScreen({
       title={`${index + 1} of ${images.length}`}
       file={file}
       closesAfterDeletion={images.length === 1}
-      footer={
+      filmStrip={
         images.length > 1 && (
           <FilmStrip
             images={images}

@@ -3,6 +3,7 @@ import {StyleSheet, View} from 'react-native';
 
 import {Typography} from '../../../components/content/Typography';
 import {IconAction} from '../../../components/controls/IconAction';
+import {useIsLandscapePhone} from '../../../components/layout/panes';
 import {useScreenInsets} from '../../../components/layout/useScreenInsets';
 import {SnackbarOutlet} from '../../../components/states/SnackbarOutlet';
 import {spacing} from '../../../config/metrics';
@@ -17,7 +18,8 @@ interface Props {
   /** Absent when the file has been deleted. */
   file?: ListedFile;
   closesAfterDeletion?: boolean;
-  footer?: ReactNode;
+  /** Below the caption, or beside `children` on a phone in landscape. */
+  filmStrip?: ReactNode;
   children: ReactNode;
 }
 
@@ -25,12 +27,14 @@ export function ViewerFrame({
   title,
   file,
   closesAfterDeletion,
-  footer,
+  filmStrip,
   children,
 }: Props): ReactElement {
   const colors = useThemeColors();
   const insets = useScreenInsets();
   const navigation = useWorkspaceNavigation();
+  const isLandscapePhone = useIsLandscapePhone();
+  const caption = file && <ViewerCaption file={file} />;
   return (
     <View
       style={[
@@ -60,6 +64,9 @@ export function ViewerFrame({
           style={styles.title}>
           {title}
         </Typography>
+        {isLandscapePhone && (
+          <View style={styles.headerCaption}>{caption}</View>
+        )}
         {file && (
           <ViewerActions
             file={file}
@@ -69,14 +76,16 @@ export function ViewerFrame({
           />
         )}
       </View>
-      <View style={styles.fill}>
-        {children}
-        <View style={styles.snackbar}>
-          <SnackbarOutlet />
+      <View style={[styles.fill, isLandscapePhone && styles.row]}>
+        <View style={styles.fill}>
+          {children}
+          <View style={styles.snackbar}>
+            <SnackbarOutlet />
+          </View>
         </View>
+        {!isLandscapePhone && caption}
+        {filmStrip}
       </View>
-      {file && <ViewerCaption file={file} />}
-      {footer}
     </View>
   );
 }
@@ -84,6 +93,8 @@ export function ViewerFrame({
 const styles = StyleSheet.create({
   fill: {flex: 1},
   header: {flexDirection: 'row', alignItems: 'center', paddingHorizontal: 4},
+  row: {flexDirection: 'row'},
+  headerCaption: {flex: 4},
   title: {flex: 1, marginHorizontal: spacing.small},
   snackbar: {
     position: 'absolute',
