@@ -12,6 +12,12 @@ const DISPLAYS = [
   {name: 'phone', width: 390, height: 844, insets: {top: 47, bottom: 34}},
   {name: 'small', width: 320, height: 640, insets: {top: 24, bottom: 0}},
   {name: 'tablet', width: 1180, height: 820, insets: {top: 24, bottom: 20}},
+  {
+    name: 'landscape',
+    width: 844,
+    height: 390,
+    insets: {left: 47, right: 47, bottom: 21},
+  },
 ] as const;
 
 type Display = (typeof DISPLAYS)[number];
@@ -22,7 +28,7 @@ const VARIANTS = DISPLAYS.flatMap(display =>
     display,
     colorScheme,
   })),
-);
+).filter(({name}) => name !== 'landscape-dark');
 
 function selectVariants(): typeof VARIANTS {
   const filter = process.env.VARIANTS ?? '';
@@ -44,6 +50,15 @@ async function emulateDisplay(
 ): Promise<void> {
   await session.send('Emulation.setSafeAreaInsetsOverride', {insets});
   await page.setViewportSize({width, height});
+}
+
+/** Call it before the first page load: the app reads the insets only at start and on a resize. */
+export async function emulatePhone(page: Page): Promise<void> {
+  await emulateDisplay(
+    page,
+    await page.context().newCDPSession(page),
+    DISPLAYS[0],
+  );
 }
 
 /**
@@ -69,7 +84,7 @@ export async function captureScreen(page: Page, name: string): Promise<void> {
     }
   }
 
-  await emulateDisplay(page, session, DISPLAYS[0]);
+  await emulatePhone(page);
   await page.emulateMedia({colorScheme: 'light'});
   expect
     .soft(

@@ -4,6 +4,7 @@ import type {BrowserContext} from '@playwright/test';
 import type {Login} from '../../dev/Login';
 import type {Schemas, Workspace} from '../../src/api/types';
 import {UserApi, WorkspaceApi} from './api';
+import {emulatePhone} from './captureScreen';
 import {Device} from './Device';
 import {claimLogins, seededLogins} from './loginPool';
 import type {Logins} from './loginPool';
@@ -64,6 +65,7 @@ export const test = baseTest.extend<Fixtures>({
         route.fulfill({json: [login]}),
       );
       const page = await context.newPage();
+      await emulatePhone(page);
       await page.goto(`/?login=${login.key}&${query}`);
       return new Device(page);
     });
