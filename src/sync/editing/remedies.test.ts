@@ -128,6 +128,23 @@ test('creates a deleted record again with all pending edits', async () => {
   ]);
 });
 
+test('a waiting ticket is linked to the asset that was created again', async () => {
+  const {server, device, otherClient, getServerTicket} = await startScenario();
+  await device.setConnected(false);
+  device.sync.writes.editRecord('assets', asset.id, {notes: 'Fan replaced'});
+  device.sync.writes.editRecord('tickets', ticket.id, {assetId: asset.id});
+  await otherClient.delete(`/assets/${asset.id}`);
+  await device.setConnected(true);
+
+  recreateRecord(device.sync, device.mutations[0]!);
+  await flushPromises();
+
+  expect(device.mutations).toEqual([]);
+  expect(server.workspace.listRecords('assets')).toMatchObject([
+    {id: getServerTicket().assetId},
+  ]);
+});
+
 test('discarding a Close discards the Reopen behind it', async () => {
   const {device} = await startScenario();
   await device.setConnected(false);

@@ -1,6 +1,6 @@
 import {v4 as generateUuid} from 'uuid';
 
-import type {EditableRecord} from '../../domain/records';
+import {type EditableRecord, REFERENCE_FIELDS} from '../../domain/records';
 import {removeDrafts} from '../../stores/draftStore';
 import {listDependents} from '../outbox/dependencies';
 import {
@@ -63,6 +63,27 @@ export function retryMutation({outbox}: SyncContext, mutationId: string): void {
   });
 }
 
+/** Points the references of an unsent `mutation` from `deletedId` to `copyId`. */
+function replaceReferences(
+  mutation: Mutation,
+  deletedId: string,
+  copyId: string,
+): Mutation {
+  if (
+    mutation.wasSent ||
+    (mutation.kind !== 'create' && mutation.kind !== 'edit')
+  ) {
+    return mutation;
+  }
+  const fields = {...mutation.fields};
+  for (const name of Object.keys(REFERENCE_FIELDS)) {
+    if (fields[name] === deletedId) {
+      fields[name] = copyId;
+    }
+  }
+  return {...mutation, fields};
+}
+
 /** Replaces the pending edits of a record that someone else has deleted with the create of a copy. */
 export function recreateRecord(context: SyncContext, rejected: Mutation): void {
   const create = createMutation(
@@ -71,7 +92,7 @@ export function recreateRecord(context: SyncContext, rejected: Mutation): void {
   );
   replaceMutations(context.outbox, mutation => {
     if (mutation.recordId !== rejected.recordId) {
-      return mutation;
+      return replaceReferences(mutation, rejected.recordId, create.recordId);
     }
     return mutation.id === rejected.id ? create : [];
   });
