@@ -7,6 +7,8 @@ export type DecimalError =
 
 export type DecimalResult = {value: Big} | {error: DecimalError};
 
+// German and Swiss invoices write a whole amount as `12,-` or `12.–`.
+const NO_CENTS_PATTERN = /([.,])[-–]{1,2}$/;
 const UNGROUPED_PATTERN = /^(\d*)(?:[.,](\d*))?$/;
 // The group separator repeats, and the decimal separator differs from it.
 const GROUPED_PATTERN =
@@ -21,7 +23,7 @@ export function parseDecimal(
   limit: DecimalLimit,
 ): DecimalResult {
   // NFKC maps full-width digits and no-break spaces to their ASCII forms.
-  const text = input.normalize('NFKC').trim();
+  const text = input.normalize('NFKC').trim().replace(NO_CENTS_PATTERN, '$1');
   if (/^[-−]/.test(text)) {
     return {error: 'negative'};
   }

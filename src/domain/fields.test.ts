@@ -119,21 +119,42 @@ describe('a price field', () => {
     );
   });
 
+  test.each([
+    ['12,-', '12.00'],
+    ['1.234,–', '1234.00'],
+  ])('parses the whole amount "%s" to %s', (input, expectedPrice) => {
+    expect(createPriceField().parse(input)).toBe(expectedPrice);
+  });
+
   test('parses a blank optional price to null', () => {
     expect(createOptionalPriceField().parse('')).toBeNull();
   });
 });
 
 describe('a quantity field', () => {
-  const quantityField = createQuantityField();
+  const quantityField = createQuantityField('de-DE');
 
   test.each([
     ['1,5', '1.5'],
     ['1,234', '1.234'],
-    ['2.000', '2'],
+    ['2,000', '2'],
+    ['0.125', '0.125'],
+    ['1.000,5', '1000.5'],
   ])('parses "%s" to %s', (input, expectedQuantity) => {
     expect(quantityField.parse(input)).toBe(expectedQuantity);
   });
+
+  test.each([
+    ['de-DE', '1.000', '1.000 is unclear. Write 1000 or 1.'],
+    ['en-US', '2,500', '2,500 is unclear. Write 2500 or 2.5.'],
+  ])(
+    'in %s, rejects the thousands form "%s"',
+    (locale, input, expectedMessage) => {
+      expect(getMessage(createQuantityField(locale), input)).toBe(
+        expectedMessage,
+      );
+    },
+  );
 
   test('rejects zero', () => {
     expect(getMessage(quantityField, '0,0')).toBe('Enter more than 0.');

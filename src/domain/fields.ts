@@ -3,6 +3,7 @@ import {z} from 'zod';
 
 import {DECIMAL_LIMITS} from '../config/fieldLimits';
 import type {DecimalLimit, TextLimit} from '../config/fieldLimits';
+import {formatQuantity} from '../utils/money';
 import {isDateOnly} from './dateOnly';
 import {parseDecimal} from './decimalInput';
 import type {DecimalError} from './decimalInput';
@@ -49,6 +50,10 @@ export function createOptionalTextField(
   return allowBlank(createTextField(limit));
 }
 
+function removeSeparator(text: string): string {
+  return text.replace(/[.,]/, '');
+}
+
 function describeDecimalError(
   error: DecimalError,
   text: string,
@@ -60,7 +65,7 @@ function describeDecimalError(
     case 'negative':
       return 'This cannot be negative.';
     case 'ambiguous':
-      return `${text} is unclear. Write ${text.replace(/[.,]/, '')}, or use at most ${fractionDigits} decimals.`;
+      return `${text} is unclear. Write ${removeSeparator(text)}, or use at most ${fractionDigits} decimals.`;
     case 'too_many_decimals':
       return `Use at most ${fractionDigits} decimals.`;
     case 'too_large':
@@ -97,8 +102,28 @@ export function createOptionalPriceField(): Field<string | null, string> {
   return allowBlank(createPriceField());
 }
 
-export function createQuantityField(): Field<string> {
-  return createDecimalField(DECIMAL_LIMITS.Quantity, 'Enter a quantity.')
+/** Whether `text` would parse as three decimals although `locale` writes thousands that way, as German does `1.000`. */
+function isAmbiguousQuantity(text: string, locale?: string): boolean {
+  return (
+    /^\d+[.,]\d{3}$/.test(text) &&
+    formatQuantity(removeSeparator(text), locale) === text
+  );
+}
+
+/** `locale` defaults to the device's. */
+export function createQuantityField(locale?: string): Field<string> {
+  return z
+    .string()
+    .trim()
+    .superRefine((text, context) => {
+      if (isAmbiguousQuantity(text, locale)) {
+        const fraction = formatQuantity(text.replace(',', '.'), locale);
+        context.addIssue(
+          `${text} is unclear. Write ${removeSeparator(text)} or ${fraction}.`,
+        );
+      }
+    })
+    .pipe(createDecimalField(DECIMAL_LIMITS.Quantity, 'Enter a quantity.'))
     .transform(quantity => quantity.toFixed())
     .refine(quantity => quantity !== '0', 'Enter more than 0.');
 }
