@@ -18,7 +18,8 @@ export type HomeTabParams = {
   /** `ticketId` selects the ticket of the detail pane. */
   Tickets: {ticketId?: string} | undefined;
   Queries: undefined;
-  Assets: {siteId?: string; contractId?: string} | undefined;
+  /** `assetId` selects the asset of the detail pane. The others replace the filter. */
+  Assets: {assetId?: string; siteId?: string; contractId?: string} | undefined;
   More: undefined;
 };
 

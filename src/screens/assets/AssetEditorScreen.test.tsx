@@ -1,12 +1,14 @@
 import {act, screen, waitFor} from '@testing-library/react-native';
+import {Dimensions} from 'react-native';
 
 import {
   buildPrinter,
   chooseOption,
+  headquarters,
   renderAssetDetail,
   renderAssetList,
 } from '../../../test/assetSteps';
-import {buildContract} from '../../../test/factories';
+import {buildContract, buildSite} from '../../../test/factories';
 import {fillField, pressButton} from '../../../test/interactions';
 import {restartApp} from '../../../test/renderApp';
 
@@ -134,4 +136,37 @@ test('restores an unsaved asset after a restart', async () => {
   expect(screen.getByLabelText('Inventory number')).toHaveDisplayValue(
     'LT-0420',
   );
+});
+
+test.each([
+  {isDepotActive: false, expectedLabel: 'Site: HQ'},
+  {isDepotActive: true, expectedLabel: 'Site: Choose'},
+])(
+  'presets the site only if just one is active: $expectedLabel',
+  async ({isDepotActive, expectedLabel}) => {
+    const depot = buildSite({name: 'Depot', active: isDepotActive});
+    await renderAssetList({sites: [depot, headquarters]});
+
+    await pressButton('Create first asset');
+
+    expect(screen.getByLabelText(expectedLabel)).toBeOnTheScreen();
+  },
+);
+
+describe('on a tablet', () => {
+  const phoneWindow = Dimensions.get('window');
+  beforeAll(() =>
+    Dimensions.set({window: {...phoneWindow, width: 1180, height: 820}}),
+  );
+  afterAll(() => Dimensions.set({window: phoneWindow}));
+
+  test('a new asset opens beside the list', async () => {
+    await renderAssetList();
+    await fillNewAsset('LT-0420');
+
+    await pressButton('Save');
+
+    await screen.findByRole('heading', {name: 'LT-0420'});
+    expect(screen.getByText('1 asset')).toBeOnTheScreen();
+  });
 });

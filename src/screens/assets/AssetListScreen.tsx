@@ -17,11 +17,12 @@ export function AssetListScreen({
   const [filter, setFilter] = useState<AssetFilter>(EMPTY_ASSET_FILTER);
   const [appliedParams, setAppliedParams] = useState<typeof params>();
 
-  // A site or a contract opens this mounted tab with new params, which replace the filter.
+  // A site, a contract or a new asset opens this mounted tab with new params, which replace the filter.
   if (params && params !== appliedParams) {
+    const {assetId, ...filterParams} = params;
     setAppliedParams(params);
-    setFilter({...EMPTY_ASSET_FILTER, ...params});
-    setSelectedId(undefined);
+    setFilter({...EMPTY_ASSET_FILTER, ...filterParams});
+    setSelectedId(assetId);
   }
 
   const pushDetail = useCallback(

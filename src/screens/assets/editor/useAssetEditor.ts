@@ -1,3 +1,4 @@
+import {useIsTwoPane} from '../../../components/layout/panes';
 import {useSnackbar} from '../../../components/states/useSnackbar';
 import {
   assetFormSchema,
@@ -20,6 +21,10 @@ export function useAssetEditor(
   const navigation = useWorkspaceNavigation();
   const showSnackbar = useSnackbar();
   const assets = useRecords('assets');
+  const isTwoPane = useIsTwoPane();
+  const activeSites = useRecords('sites').filter(({active}) => active);
+  const onlySite = activeSites.length === 1 ? activeSites[0] : undefined;
+  const isNew = assetId === undefined;
 
   function validateInventoryNo(
     {inventoryNo}: AssetFormValues,
@@ -32,10 +37,13 @@ export function useAssetEditor(
 
   function showDetail(savedId: string): void {
     showSnackbar('Asset saved');
-    if (assetId === undefined) {
-      navigation.replace('AssetDetail', {assetId: savedId});
-    } else {
+    const params = {assetId: savedId};
+    if (!isNew) {
       navigation.goBack();
+    } else if (isTwoPane) {
+      navigation.popTo('Home', {screen: 'Assets', params});
+    } else {
+      navigation.replace('AssetDetail', params);
     }
   }
 
@@ -44,6 +52,7 @@ export function useAssetEditor(
     recordId: assetId,
     schema: assetFormSchema,
     getValues: getAssetFormValues,
+    presetValues: isNew && onlySite ? {siteId: onlySite.id} : undefined,
     validate: validateInventoryNo,
     onSaved: showDetail,
   });
