@@ -2,7 +2,11 @@ import {useNavigation} from '@react-navigation/native';
 import {type ReactElement, type ReactNode, useContext} from 'react';
 import {StyleSheet, View} from 'react-native';
 
-import {spacing, TOUCH_TARGET_SIZE} from '../../config/metrics';
+import {
+  MAX_CONTENT_WIDTH,
+  spacing,
+  TOUCH_TARGET_SIZE,
+} from '../../config/metrics';
 import {Typography} from '../content/Typography';
 import {IconAction, type IconActionProps} from '../controls/IconAction';
 import {HeaderSurface} from './HeaderSurface';
@@ -75,5 +79,11 @@ const styles = StyleSheet.create({
   paneRow: {marginTop: 6, marginBottom: spacing.card},
   title: {flex: 1, marginHorizontal: 4},
   indentedTitle: {marginStart: spacing.row},
-  content: {paddingHorizontal: spacing.gutter, paddingBottom: spacing.card},
+  content: {
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: MAX_CONTENT_WIDTH,
+    paddingHorizontal: spacing.gutter,
+    paddingBottom: spacing.card,
+  },
 });

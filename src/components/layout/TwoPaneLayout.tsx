@@ -7,6 +7,8 @@ import {ScreenScaffold} from './ScreenScaffold';
 
 interface Props {
   list: ReactNode;
+  /** An empty list has nothing to select, so it fills the window. */
+  isListEmpty: boolean;
   detail: ReactNode;
   /** Fills the detail pane while there is no `detail`. */
   placeholder: ReactNode;
@@ -15,10 +17,11 @@ interface Props {
 /** Shows `detail` beside `list` in a large window, and only `list` otherwise. */
 export function TwoPaneLayout({
   list,
+  isListEmpty,
   detail,
   placeholder,
 }: Props): ReactElement {
-  const isTwoPane = useIsTwoPane();
+  const isTwoPane = useIsTwoPane() && (!isListEmpty || Boolean(detail));
   return (
     <View style={styles.row}>
       <View style={isTwoPane ? styles.listPane : styles.fill}>

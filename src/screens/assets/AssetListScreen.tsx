@@ -4,6 +4,7 @@ import {useIsTwoPane} from '../../components/layout/panes';
 import {TwoPaneLayout} from '../../components/layout/TwoPaneLayout';
 import {EmptyState} from '../../components/states/EmptyState';
 import {type AssetFilter, EMPTY_ASSET_FILTER} from '../../domain/assetFilter';
+import {useHasNoRecords} from '../../hooks/useHasNoRecords';
 import type {HomeTabProps} from '../../navigation/routes';
 import {AssetDetail} from './detail/AssetDetail';
 import {AssetList} from './list/AssetList';
@@ -13,6 +14,7 @@ export function AssetListScreen({
   route: {params},
 }: HomeTabProps<'Assets'>): ReactElement {
   const isTwoPane = useIsTwoPane();
+  const isListEmpty = useHasNoRecords('assets');
   const [selectedId, setSelectedId] = useState<string>();
   const [filter, setFilter] = useState<AssetFilter>(EMPTY_ASSET_FILTER);
   const [appliedParams, setAppliedParams] = useState<typeof params>();
@@ -40,6 +42,7 @@ export function AssetListScreen({
           onOpen={isTwoPane ? setSelectedId : pushDetail}
         />
       }
+      isListEmpty={isListEmpty}
       detail={
         selectedId && (
           <AssetDetail
@@ -54,7 +57,7 @@ export function AssetListScreen({
           icon="laptop"
           tone="neutral"
           title="No asset selected"
-          message="An asset’s details and documents appear here."
+          message="Choose an asset to see its details here."
         />
       }
     />

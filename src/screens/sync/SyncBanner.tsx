@@ -1,5 +1,6 @@
-import type {ReactElement} from 'react';
+import {type ReactElement, useContext} from 'react';
 
+import {PaneContext} from '../../components/layout/panes';
 import {Banner} from '../../components/states/Banner';
 import {useConflict} from '../../hooks/useConflict';
 import {usePendingCounts} from '../../hooks/useSyncStatus';
@@ -19,10 +20,19 @@ export function SyncBanner({recordId}: Props): ReactElement {
   const navigation = useWorkspaceNavigation();
   const conflict = useConflict(recordId);
   const {rejectedCount} = usePendingCounts();
+  const isInDetailPane = useContext(PaneContext) === 'detail';
+  const conflictBanner = conflict && (
+    <ConflictBanner key={recordId} conflict={conflict} />
+  );
+
+  // The list pane already shows the other banners.
+  if (isInDetailPane) {
+    return <>{conflictBanner}</>;
+  }
   return (
     <>
       <ConnectionBanner />
-      {conflict && <ConflictBanner key={recordId} conflict={conflict} />}
+      {conflictBanner}
       {!conflict && rejectedCount > 0 && (
         <Banner
           tone="error"

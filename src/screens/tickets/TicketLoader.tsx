@@ -11,11 +11,17 @@ import {SyncBanner} from '../sync/SyncBanner';
 
 interface Props {
   ticketId: string;
+  /** Leaves a ticket that does not exist. */
+  onClose: () => void;
   children: (ticket: LocalTicket) => ReactElement;
 }
 
 /** Renders `children` with the ticket, or a whole screen that says why it is not available. */
-export function TicketLoader({ticketId, children}: Props): ReactElement {
+export function TicketLoader({
+  ticketId,
+  onClose,
+  children,
+}: Props): ReactElement {
   const state = useTicket(ticketId);
   if (state.status === 'ready') {
     return children(state.ticket);
@@ -38,6 +44,7 @@ export function TicketLoader({ticketId, children}: Props): ReactElement {
           tone="neutral"
           title="Ticket not found"
           message="It was discarded, or it belongs to another workspace."
+          action={{label: 'Go back', onPress: onClose}}
         />
       )}
     </ScreenScaffold>

@@ -11,6 +11,7 @@ import {
   EMPTY_ASSET_FILTER,
 } from '../../../domain/assetFilter';
 import {useAssetMatches} from '../../../hooks/useAssets';
+import {useHasNoRecords} from '../../../hooks/useHasNoRecords';
 import {useRefresh} from '../../../hooks/useSyncStatus';
 import {useWorkspaceNavigation} from '../../../navigation/useWorkspaceNavigation';
 import {CachedContent} from '../../records/CachedContent';
@@ -38,6 +39,7 @@ export function AssetList({
   const filterSheet = useSheet();
   const {matches, totalCount} = useAssetMatches(filter);
   const hasAssets = totalCount > 0;
+  const isSearchable = !useHasNoRecords('assets');
   const createAsset = (): void => navigation.navigate('AssetEditor');
 
   const search = {
@@ -69,7 +71,7 @@ export function AssetList({
       header={
         <WorkspaceHeader
           title="Assets"
-          search={hasAssets ? search : undefined}
+          search={isSearchable ? search : undefined}
           filter={{
             activeCount: countAssetCriteria(filter),
             onPress: filterSheet.open,

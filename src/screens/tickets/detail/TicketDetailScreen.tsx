@@ -5,10 +5,11 @@ import {TicketLoader} from '../TicketLoader';
 import {TicketDetail} from './TicketDetail';
 
 export function TicketDetailScreen({
+  navigation,
   route,
 }: WorkspaceScreenProps<'TicketDetail'>): ReactElement {
   return (
-    <TicketLoader ticketId={route.params.ticketId}>
+    <TicketLoader ticketId={route.params.ticketId} onClose={navigation.goBack}>
       {ticket => <TicketDetail key={ticket.id} ticket={ticket} />}
     </TicketLoader>
   );

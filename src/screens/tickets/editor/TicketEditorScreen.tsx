@@ -37,7 +37,7 @@ export function TicketEditorScreen({
     );
   }
   return (
-    <TicketLoader ticketId={ticketId}>
+    <TicketLoader ticketId={ticketId} onClose={navigation.goBack}>
       {ticket => (
         <TicketEditor
           key={ticket.id}

@@ -4,6 +4,7 @@ import type {ReactElement} from 'react';
 import {useIsTwoPane} from '../../../components/layout/panes';
 import {TwoPaneLayout} from '../../../components/layout/TwoPaneLayout';
 import {EmptyState} from '../../../components/states/EmptyState';
+import {useHasNoRecords} from '../../../hooks/useHasNoRecords';
 import type {HomeTabProps} from '../../../navigation/routes';
 import {TicketDetail} from '../detail/TicketDetail';
 import {TicketLoader} from '../TicketLoader';
@@ -14,6 +15,7 @@ export function TicketListScreen({
   route,
 }: HomeTabProps<'Tickets'>): ReactElement {
   const isTwoPane = useIsTwoPane();
+  const isListEmpty = useHasNoRecords('tickets');
   const selectedTicketId = isTwoPane ? route.params?.ticketId : undefined;
 
   const openTicket = useCallback(
@@ -32,9 +34,13 @@ export function TicketListScreen({
           onOpen={openTicket}
         />
       }
+      isListEmpty={isListEmpty}
       detail={
         selectedTicketId && (
-          <TicketLoader key={selectedTicketId} ticketId={selectedTicketId}>
+          <TicketLoader
+            key={selectedTicketId}
+            ticketId={selectedTicketId}
+            onClose={() => navigation.setParams({ticketId: undefined})}>
             {ticket => <TicketDetail ticket={ticket} />}
           </TicketLoader>
         )
