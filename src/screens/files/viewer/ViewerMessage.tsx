@@ -1,28 +1,23 @@
 import type {ReactElement} from 'react';
 import {ScrollView, StyleSheet} from 'react-native';
+import {ThemeProvider} from 'react-native-paper';
 
-import {Card} from '../../../components/content/Card';
 import {EmptyState} from '../../../components/states/EmptyState';
 import type {EmptyStateProps} from '../../../components/states/EmptyState';
-import {MAX_CONTENT_WIDTH, spacing} from '../../../config/metrics';
+import {spacing} from '../../../config/metrics';
+import {darkTheme} from '../../../config/theme';
 
-/** A state shown in place of a file, on a card because the viewer is dark in both schemes. */
+/** A state shown in place of a file. The viewer is dark in both colour schemes. */
 export function ViewerMessage(props: EmptyStateProps): ReactElement {
   return (
     <ScrollView contentContainerStyle={styles.content}>
-      <Card style={styles.card}>
+      <ThemeProvider theme={darkTheme}>
         <EmptyState {...props} />
-      </Card>
+      </ThemeProvider>
     </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  content: {
-    flexGrow: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    padding: spacing.gutter,
-  },
-  card: {width: '100%', maxWidth: MAX_CONTENT_WIDTH},
+  content: {flexGrow: 1, padding: spacing.gutter},
 });
