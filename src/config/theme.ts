@@ -8,7 +8,7 @@ import {
 } from 'react-native-paper';
 
 import {darkColors, lightColors, type Palette} from './colors';
-import {fontFaces} from './typography';
+import {fontFaces, textStyles} from './typography';
 
 export type DeskroverTheme = MD3Theme & {colors: Palette};
 
@@ -24,6 +24,9 @@ function createTheme(baseTheme: MD3Theme, palette: Palette): DeskroverTheme {
     fonts: {
       ...paperFonts,
       default: {...paperFonts.default, ...fontFaces.medium},
+      // The calendar's days and month names.
+      bodySmall: {...paperFonts.bodySmall, ...textStyles.body},
+      titleSmall: {...paperFonts.titleSmall, ...textStyles.cardTitle},
     },
     colors: {
       ...palette,

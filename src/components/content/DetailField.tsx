@@ -10,7 +10,9 @@ import {Typography} from './Typography';
 interface Props {
   icon: IconName;
   label: string;
-  value: string;
+  value: string | null | undefined;
+  /** Shown in a lighter style while there is no `value`. */
+  placeholder?: string;
   onPress?: () => void;
 }
 
@@ -18,6 +20,7 @@ export function DetailField({
   icon,
   label,
   value,
+  placeholder = 'None',
   onPress,
 }: Props): ReactElement {
   const content = (
@@ -27,12 +30,18 @@ export function DetailField({
         <Typography variant="label" color="onSurfaceVariant">
           {label}
         </Typography>
-        <Typography
-          variant="secondaryBold"
-          color={onPress ? 'primary' : 'onSurface'}
-          selectable={!onPress}>
-          {value}
-        </Typography>
+        {value ? (
+          <Typography
+            variant="secondaryBold"
+            color={onPress ? 'primary' : 'onSurface'}
+            selectable={!onPress}>
+            {value}
+          </Typography>
+        ) : (
+          <Typography variant="secondary" color="onSurfaceVariant">
+            {placeholder}
+          </Typography>
+        )}
       </View>
     </>
   );

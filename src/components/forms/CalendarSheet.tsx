@@ -1,10 +1,10 @@
 import type {ReactElement, ReactNode} from 'react';
 import {Keyboard, Modal, Pressable, StyleSheet, View} from 'react-native';
+import {ThemeProvider, useTheme} from 'react-native-paper';
 import {useReducedMotion} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {spacing} from '../../config/metrics';
-import {useThemeColors} from '../../config/theme';
 import type {SheetProps} from '../sheets/BottomSheet';
 import {useOpenSheetCount} from '../sheets/openSheetCount';
 import {SheetHeading} from '../sheets/SheetHeading';
@@ -26,7 +26,13 @@ export function CalendarSheet({
   footer,
   children,
 }: Props): ReactElement {
-  const colors = useThemeColors();
+  const theme = useTheme();
+  const {colors} = theme;
+  // Month names are drawn at 70% opacity, where onSurfaceVariant has a contrast below 4.5.
+  const calendarTheme = {
+    ...theme,
+    colors: {...colors, onSurfaceVariant: colors.onSurface},
+  };
   const {top, bottom} = useSafeAreaInsets();
   const animationType = useReducedMotion() ? 'none' : 'fade';
   useOpenSheetCount(isOpen);
@@ -61,7 +67,7 @@ export function CalendarSheet({
             subtitle={subtitle}
             action={{label: 'Cancel', onPress: onDismiss}}
           />
-          {children}
+          <ThemeProvider theme={calendarTheme}>{children}</ThemeProvider>
           {footer ? (
             <View style={[sheetStyles.gutter, styles.footer]}>{footer}</View>
           ) : null}

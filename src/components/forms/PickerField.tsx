@@ -48,11 +48,14 @@ export function PickerField({
           {!canClear && <Icon name={icon} size={22} />}
         </OpacityPressable>
         {canClear && (
-          <IconAction
-            icon="close"
-            label={`Clear ${label.toLowerCase()}`}
-            onPress={onClear}
-          />
+          <View style={styles.clearButton}>
+            {' '}
+            <IconAction
+              icon="close"
+              label={`Clear ${label.toLowerCase()}`}
+              onPress={onClear}
+            />
+          </View>
         )}
       </View>
     </FieldFrame>
@@ -70,5 +73,6 @@ const styles = StyleSheet.create({
     paddingStart: spacing.row,
     paddingEnd: spacing.cardGap,
   },
+  clearButton: {marginVertical: -1},
   value: {flex: 1},
 });

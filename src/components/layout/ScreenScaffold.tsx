@@ -92,9 +92,16 @@ const styles = StyleSheet.create({
   fill: {flex: 1},
   paneDivider: {borderStartWidth: 1},
   banner: {
+    zIndex: 1,
     alignSelf: 'center',
     width: '100%',
     paddingHorizontal: spacing.gutter,
   },
-  overlay: {position: 'absolute', start: 0, end: 0, pointerEvents: 'box-none'},
+  overlay: {
+    zIndex: 1,
+    position: 'absolute',
+    start: 0,
+    end: 0,
+    pointerEvents: 'box-none',
+  },
 });

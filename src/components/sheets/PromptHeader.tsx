@@ -29,5 +29,5 @@ export function PromptHeader({
 }
 
 const styles = StyleSheet.create({
-  header: {alignItems: 'center', gap: spacing.small},
+  header: {alignItems: 'center', gap: spacing.small, paddingBottom: 4},
 });

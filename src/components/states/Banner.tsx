@@ -60,18 +60,24 @@ export function Banner({
     </View>
   );
 
+  const targetStyle = [styles.target, {backgroundColor: colors.background}];
   if (!onPress) {
-    return <View style={styles.target}>{content}</View>;
+    return <View style={targetStyle}>{content}</View>;
   }
   return (
-    <OpacityPressable onPress={onPress} style={styles.target}>
+    <OpacityPressable onPress={onPress} style={targetStyle}>
       {content}
     </OpacityPressable>
   );
 }
 
 const styles = StyleSheet.create({
-  target: {paddingTop: spacing.row},
+  // The bottom padding overlaps the content, which then scrolls out of view below a gap.
+  target: {
+    marginBottom: -spacing.small,
+    paddingTop: spacing.row,
+    paddingBottom: spacing.small,
+  },
   banner: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -56,6 +56,7 @@ export function ColumnMappings({
         {...sheet.props}
         title={IMPORT_FIELD_LABELS[editedMapping.field]}
         subtitle="Choose the column that fills this field."
+        action={{label: 'Cancel', onPress: sheet.close}}
         isScrollable={false}>
         <SingleChoiceList
           options={preview.columns.map(({name, sampleValue}) => ({

@@ -9,7 +9,7 @@ import type {MasterRecord} from '../../domain/masterDataSearch';
 import {getRecordName} from '../../domain/records';
 import {useWorkspaceNavigation} from '../../navigation/useWorkspaceNavigation';
 import {formatCount} from '../../utils/plural';
-import {SyncStatePill} from '../sync/SyncStatePill';
+import {SyncMark} from '../sync/SyncMark';
 
 interface Props {
   record: MasterRecord;
@@ -47,7 +47,7 @@ export function AssetCountFooter({
             }
           />
         )}
-        <SyncStatePill recordId={record.id} />
+        <SyncMark recordId={record.id} />
       </View>
     </>
   );

@@ -1,9 +1,11 @@
 import type {ReactElement} from 'react';
 
 import type {Priority} from '../../api/types';
+import {
+  IconLabel,
+  type IconLabelProps,
+} from '../../components/content/IconLabel';
 import {PRIORITY_LABELS} from '../../domain/ticketPriority';
-import {IconLabel} from './IconLabel';
-import type {IconLabelProps} from './IconLabel';
 
 const PRIORITY_STYLES: Record<Priority, Omit<IconLabelProps, 'label'>> = {
   low: {icon: 'chevron-down', color: 'onSurfaceVariant'},

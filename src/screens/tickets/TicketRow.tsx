@@ -3,16 +3,16 @@ import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {Card} from '../../components/content/Card';
+import {IconLabel} from '../../components/content/IconLabel';
 import {Typography} from '../../components/content/Typography';
 import {spacing} from '../../config/metrics';
 import type {ListedTicket} from '../../domain/ticketKeys';
 import {useUploadSummary} from '../../hooks/useUploads';
 import {formatCount} from '../../utils/plural';
 import {Thumbnail} from '../files/Thumbnail';
+import {SyncMark} from '../sync/SyncMark';
 import {AssigneeMark} from './AssigneeMark';
-import {IconLabel} from './IconLabel';
 import {PriorityMark} from './PriorityMark';
-import {SyncMark} from './SyncMark';
 import {TicketCaption} from './TicketCaption';
 import {TicketStatusPill} from './TicketStatusPill';
 

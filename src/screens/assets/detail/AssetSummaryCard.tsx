@@ -1,4 +1,5 @@
 import type {ReactElement} from 'react';
+import {useWindowDimensions} from 'react-native';
 
 import type {Asset} from '../../../api/types';
 import {Card} from '../../../components/content/Card';
@@ -14,45 +15,42 @@ import {formatMoney} from '../../../utils/money';
 import {getAssetIcon} from '../assetIcon';
 import {AssetStatusPill} from '../AssetStatusPill';
 
-const MISSING_VALUE = 'Not set';
 const MAX_SHORT_NAME_LENGTH = 24;
+const MAX_NARROW_WINDOW_WIDTH = 340;
 
 export function AssetSummaryCard({asset}: {asset: Asset}): ReactElement {
   const {currency} = useCurrentWorkspace();
   const typeName = useRecord('categories', asset.typeCategoryId)?.name;
   const {manufacturer, model, serial, purchaseDate, purchasePrice} = asset;
-  const hasLongName = asset.name.length > MAX_SHORT_NAME_LENGTH;
+  const {width, fontScale} = useWindowDimensions();
+  const isCompact =
+    asset.name.length > MAX_SHORT_NAME_LENGTH ||
+    width <= MAX_NARROW_WINDOW_WIDTH * fontScale;
   const statusPill = <AssetStatusPill status={asset.status} />;
   return (
     <Card>
       <RowContent
         leading={<IconCircle icon={getAssetIcon(typeName)} size={52} />}
         title={asset.name}
-        titleVariant={hasLongName ? 'cardTitle' : 'title'}
-        badge={hasLongName && statusPill}
+        titleVariant={isCompact ? 'cardTitle' : 'title'}
+        badge={isCompact && statusPill}
         subtitle={joinDetails([
           typeName,
           [manufacturer, model].join(' ').trim(),
         ])}
-        trailing={!hasLongName && statusPill}
+        trailing={!isCompact && statusPill}
       />
       <DetailGrid>
-        <DetailField
-          icon="barcode"
-          label="Serial"
-          value={serial ?? MISSING_VALUE}
-        />
+        <DetailField icon="barcode" label="Serial" value={serial} />
         <DetailField
           icon="calendar-outline"
           label="Purchased"
-          value={purchaseDate ? formatDateOnly(purchaseDate) : MISSING_VALUE}
+          value={purchaseDate && formatDateOnly(purchaseDate)}
         />
         <DetailField
           icon="cash"
           label="Price"
-          value={
-            purchasePrice ? formatMoney(purchasePrice, currency) : MISSING_VALUE
-          }
+          value={purchasePrice && formatMoney(purchasePrice, currency)}
         />
         <DetailField
           icon="update"

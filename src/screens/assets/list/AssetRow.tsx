@@ -5,7 +5,7 @@ import {IconCircle} from '../../../components/content/IconCircle';
 import {RowCard} from '../../../components/content/RowCard';
 import {useRecord} from '../../../hooks/useRecords';
 import {joinDetails} from '../../../utils/joinDetails';
-import {SyncStatePill} from '../../sync/SyncStatePill';
+import {SyncMark} from '../../sync/SyncMark';
 import {getAssetIcon} from '../assetIcon';
 import {AssetStatusPill} from '../AssetStatusPill';
 
@@ -27,11 +27,11 @@ export const AssetRow = memo(function AssetRow({
       leading={<IconCircle icon={getAssetIcon(typeName)} size={44} />}
       title={asset.name}
       maxLineCount={2}
-      badge={<SyncStatePill recordId={asset.id} />}
       subtitle={joinDetails([asset.inventoryNo, typeName, siteName])}
       trailing={<AssetStatusPill status={asset.status} />}
       isSelected={isSelected}
-      onPress={() => onOpen(asset.id)}
-    />
+      onPress={() => onOpen(asset.id)}>
+      <SyncMark recordId={asset.id} />
+    </RowCard>
   );
 });

@@ -7,7 +7,7 @@ import {RowGroup} from '../../../components/content/RowGroup';
 import {useWorkspaceNavigation} from '../../../navigation/useWorkspaceNavigation';
 import {formatCount} from '../../../utils/plural';
 import {getAssetIcon} from '../../assets/assetIcon';
-import {SyncStatePill} from '../../sync/SyncStatePill';
+import {SyncMark} from '../../sync/SyncMark';
 
 interface Props {
   category: Category;
@@ -22,6 +22,8 @@ export function CategoryCard({
 }: Props): ReactElement {
   const navigation = useWorkspaceNavigation();
   const isAssetType = kind === 'asset';
+  const assetCountText =
+    assetCount === 0 ? 'No assets' : formatCount(assetCount, 'asset');
   return (
     <RowGroup>
       <ListRow
@@ -29,11 +31,11 @@ export function CategoryCard({
           <IconCircle icon={isAssetType ? getAssetIcon(name) : 'tag-outline'} />
         }
         title={name}
-        badge={<SyncStatePill recordId={id} />}
-        subtitle={isAssetType ? formatCount(assetCount, 'asset') : undefined}
+        subtitle={isAssetType ? assetCountText : undefined}
         action={action}
-        onPress={() => navigation.navigate('CategoryEditor', {categoryId: id})}
-      />
+        onPress={() => navigation.navigate('CategoryEditor', {categoryId: id})}>
+        <SyncMark recordId={id} />
+      </ListRow>
     </RowGroup>
   );
 }

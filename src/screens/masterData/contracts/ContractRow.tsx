@@ -21,6 +21,7 @@ export function ContractRow({contract, action}: Props): ReactElement {
     <ListRow
       leading={<IconCircle icon="file-sign" />}
       title={title}
+      maxLineCount={2}
       badge={<ContractTermPill contract={contract} />}
       subtitle={joinDetails([
         vendor,

@@ -24,6 +24,7 @@ export function SiteRow({site, action}: Props): ReactElement {
         />
       }
       title={site.name}
+      maxLineCount={2}
       badge={!site.active && <Pill label="Inactive" />}
       subtitle={joinDetails([`Site ${site.code}`, site.city])}
       hasChevron={!action}

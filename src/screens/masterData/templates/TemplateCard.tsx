@@ -7,7 +7,7 @@ import {RowGroup} from '../../../components/content/RowGroup';
 import {useRecord} from '../../../hooks/useRecords';
 import {useWorkspaceNavigation} from '../../../navigation/useWorkspaceNavigation';
 import {joinDetails} from '../../../utils/joinDetails';
-import {SyncStatePill} from '../../sync/SyncStatePill';
+import {SyncMark} from '../../sync/SyncMark';
 import {PriorityMark} from '../../tickets/PriorityMark';
 
 interface Props {
@@ -23,13 +23,14 @@ export function TemplateCard({template, action}: Props): ReactElement {
       <ListRow
         leading={<IconCircle icon="file-document-multiple-outline" />}
         title={template.name}
-        badge={<SyncStatePill recordId={template.id} />}
+        maxLineCount={2}
+        badge={<PriorityMark priority={template.priority} />}
         subtitle={joinDetails([template.title, category?.name])}
         action={action}
         onPress={() =>
           navigation.navigate('TemplateEditor', {templateId: template.id})
         }>
-        <PriorityMark priority={template.priority} />
+        <SyncMark recordId={template.id} />
       </ListRow>
     </RowGroup>
   );

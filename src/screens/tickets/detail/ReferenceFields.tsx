@@ -29,30 +29,25 @@ export function ReferenceFields({ticket}: {ticket: LocalTicket}): ReactElement {
         <DetailField
           icon="account-outline"
           label="Assignee"
-          value={assignee?.displayName ?? 'Unassigned'}
+          value={assignee?.displayName}
+          placeholder="Unassigned"
         />
       )}
       <DetailField
         icon="office-building-outline"
         label="Site"
-        value={site?.name ?? 'None'}
+        value={site?.name}
       />
       <DetailField
         icon="laptop"
         label={!asset && ticket.deletedAssetLabel ? 'Deleted asset' : 'Asset'}
-        value={
-          asset ? getRecordLabel(asset) : (ticket.deletedAssetLabel ?? 'None')
-        }
+        value={asset ? getRecordLabel(asset) : ticket.deletedAssetLabel}
         onPress={
           asset &&
           (() => navigation.navigate('AssetDetail', {assetId: asset.id}))
         }
       />
-      <DetailField
-        icon="tag-outline"
-        label="Category"
-        value={category?.name ?? 'None'}
-      />
+      <DetailField icon="tag-outline" label="Category" value={category?.name} />
     </DetailGrid>
   );
 }

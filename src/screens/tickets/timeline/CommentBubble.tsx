@@ -8,8 +8,8 @@ import {radii, spacing} from '../../../config/metrics';
 import {useThemeColors} from '../../../config/theme';
 import {useMemberName} from '../../../hooks/useMemberName';
 import {formatTime} from '../../../utils/dates';
+import {SyncMark} from '../../sync/SyncMark';
 import {ExpandableText} from '../ExpandableText';
-import {SyncMark} from '../SyncMark';
 import {TIMELINE_MARKER_SIZE} from './ActivityRow';
 
 export function CommentBubble({

@@ -1,10 +1,9 @@
 import type {ReactNode} from 'react';
 
+import {IconLabel} from '../../components/content/IconLabel';
 import {useRecordSyncState} from '../../hooks/useSyncStatus';
-import {IconLabel} from './IconLabel';
 
 interface Props {
-  /** The ID of a ticket, a comment or a cost line. */
   recordId: string;
   isWaitingHidden?: boolean;
   /** Shown once the server has accepted every change of the record. */
