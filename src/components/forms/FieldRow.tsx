@@ -3,11 +3,15 @@ import {StyleSheet, useWindowDimensions, View} from 'react-native';
 
 import {spacing} from '../../config/metrics';
 
-const MIN_FIELD_WIDTH = 144;
+interface Props {
+  /** The width that each field needs at the default font size. */
+  minFieldWidth?: number;
+  children: ReactNode;
+}
 
 /** Fields side by side. They stack on a narrow screen and at large font sizes. */
-export function FieldRow({children}: {children: ReactNode}): ReactElement {
-  const flexBasis = MIN_FIELD_WIDTH * useWindowDimensions().fontScale;
+export function FieldRow({minFieldWidth = 144, children}: Props): ReactElement {
+  const flexBasis = minFieldWidth * useWindowDimensions().fontScale;
   return (
     <View style={styles.row}>
       {Children.map(

@@ -11,7 +11,6 @@ export interface ConfirmPromptProps extends SheetProps, PromptHeaderProps {
   confirmLabel: string;
   /** Called after the prompt has closed. */
   onConfirm: () => void;
-  cancelLabel?: string;
   secondaryAction?: Action;
   children?: ReactNode;
 }
@@ -24,7 +23,6 @@ export function ConfirmPrompt({
   confirmLabel,
 
   onConfirm,
-  cancelLabel = 'Cancel',
   secondaryAction,
   children,
   ...props
@@ -37,7 +35,7 @@ export function ConfirmPrompt({
         <ButtonRow>
           <ActionButton
             variant="neutral"
-            label={cancelLabel}
+            label="Cancel"
             onPress={sheetProps.onDismiss}
           />
           <ActionButton

@@ -5,6 +5,7 @@ import {ErrorState} from './ErrorState';
 interface Props {
   hasContent: boolean;
   isLoading: boolean;
+  errorTitle: string;
   errorMessage?: string | null;
   onRetry: () => void;
   skeleton: ReactNode;
@@ -16,6 +17,7 @@ interface Props {
 export function AsyncContent({
   hasContent,
   isLoading,
+  errorTitle,
   errorMessage,
   onRetry,
   skeleton,
@@ -26,7 +28,9 @@ export function AsyncContent({
     return children;
   }
   if (errorMessage) {
-    return <ErrorState message={errorMessage} onRetry={onRetry} />;
+    return (
+      <ErrorState title={errorTitle} message={errorMessage} onRetry={onRetry} />
+    );
   }
   return isLoading ? skeleton : empty;
 }

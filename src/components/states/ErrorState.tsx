@@ -3,16 +3,12 @@ import type {ReactElement} from 'react';
 import {EmptyState} from './EmptyState';
 
 interface Props {
-  title?: string;
+  title: string;
   message: string;
   onRetry: () => void;
 }
 
-export function ErrorState({
-  title = 'This could not be loaded',
-  message,
-  onRetry,
-}: Props): ReactElement {
+export function ErrorState({title, message, onRetry}: Props): ReactElement {
   return (
     <EmptyState
       icon="cloud-alert-outline"

@@ -3,14 +3,11 @@ import type {ReactElement} from 'react';
 import {EmptyState} from './EmptyState';
 
 interface Props {
-  title?: string;
+  title: string;
   onClearFilters: () => void;
 }
 
-export function NoResultsState({
-  title = 'No results',
-  onClearFilters,
-}: Props): ReactElement {
+export function NoResultsState({title, onClearFilters}: Props): ReactElement {
   return (
     <EmptyState
       icon="magnify"

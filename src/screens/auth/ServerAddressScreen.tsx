@@ -19,7 +19,7 @@ export function ServerAddressScreen(): ReactElement {
           name="address"
           label="Server address"
           placeholder="desk.example.com"
-          hint="You’ll find it in your invitation mail."
+          hint="You’ll find it in your invitation email."
           inputMode="url"
           autoCapitalize="none"
           autoCorrect={false}

@@ -40,7 +40,6 @@ export function FileDeletionPrompt({
       {...sheetProps}
       {...wording}
       icon="trash-can-outline"
-      cancelLabel="Keep"
       onConfirm={() => {
         deleteFile(file);
         onConfirm?.();

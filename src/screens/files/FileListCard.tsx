@@ -43,7 +43,7 @@ export function FileListCard({
       action={isReadOnly ? undefined : {label: 'Add', ...addAction}}>
       {files.length === 0 && (
         <Typography variant="secondary" color="onSurfaceVariant">
-          Nothing has been added yet.
+          No {title.toLowerCase()} yet.
         </Typography>
       )}
       {files.map(file =>

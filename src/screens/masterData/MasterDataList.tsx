@@ -72,7 +72,10 @@ export function MasterDataList<Item extends MasterRecord>({
 
   const emptyState =
     records.length > 0 ? (
-      <NoResultsState onClearFilters={() => setSearchText('')} />
+      <NoResultsState
+        title={`No matching ${title.toLowerCase()}`}
+        onClearFilters={() => setSearchText('')}
+      />
     ) : (
       <EmptyState {...empty} action={{...create, icon: 'plus'}} />
     );

@@ -35,7 +35,7 @@ export function InviteSheet({
     <BottomSheet
       {...sheet.props}
       title="Invite a member"
-      subtitle="They get a mail and can join within 14 days.">
+      subtitle="They get an email and can join within 14 days.">
       <RequestForm
         schema={createInvitationSchema(members)}
         initialValues={{email: '', role: 'admin'}}

@@ -49,6 +49,7 @@ export function MembersScreen(): ReactElement {
       <AsyncContent
         hasContent={members.length > 0}
         isLoading={!hasLoaded}
+        errorTitle="Can’t load the members"
         errorMessage={pullError ? describeError(pullError) : null}
         onRetry={refreshLists}
         skeleton={<ListSkeleton variant="row" />}

@@ -27,6 +27,7 @@ export function CachedContent({
     <AsyncContent
       hasContent={hasContent}
       isLoading={!hasLoaded}
+      errorTitle="Can’t load this workspace"
       errorMessage={hasFailed ? describeError(pullError) : null}
       onRetry={onRefresh}
       skeleton={skeleton}

@@ -46,7 +46,7 @@ export function DiscardChangePrompt({
           ? `This also discards what depends on it: ${dependentText}.`
           : 'It exists only on this device and can’t be restored.'
       }
-      confirmLabel="Discard change"
+      confirmLabel="Discard"
       onConfirm={() =>
         showSnackbar(
           discardMutation(mutation)

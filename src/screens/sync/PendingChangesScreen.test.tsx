@@ -164,7 +164,7 @@ test('discarding a new ticket first names what depends on it', async () => {
       'This also discards what depends on it: 1 other change.',
     ),
   ).toBeOnTheScreen();
-  await pressButton('Discard change');
+  await pressButton('Discard');
 
   expect(await screen.findByText('Everything is synced')).toBeOnTheScreen();
 });

@@ -33,7 +33,7 @@ export function TicketLoader({
       )}
       {state.status === 'failed' && (
         <ErrorState
-          title="This ticket could not be loaded"
+          title="Can’t load this ticket"
           message={describeError(state.error)}
           onRetry={state.retry}
         />

@@ -69,6 +69,7 @@ export function WorkspaceSelectScreen(): ReactElement {
       <AsyncContent
         hasContent={hasContent}
         isLoading={isPending || received.isLoading}
+        errorTitle="Can’t load your workspaces"
         errorMessage={error && describeError(error)}
         onRetry={refreshLists}
         skeleton={<ListSkeleton variant="row" rowCount={2} />}

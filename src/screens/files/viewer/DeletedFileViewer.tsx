@@ -12,7 +12,7 @@ export function DeletedFileViewer(): ReactElement {
         icon="file-remove-outline"
         tone="neutral"
         title="This file was deleted"
-        message="It is no longer part of this record."
+        message="It is no longer part of this workspace."
         action={{label: 'Go back', onPress: navigation.goBack}}
       />
     </ViewerFrame>

@@ -17,12 +17,14 @@ export function ContractFields(): ReactElement {
         <FormTextField
           name="vendor"
           label="Vendor"
+          placeholder="Company name"
           autoCapitalize="words"
           autoCorrect={false}
         />
         <FormTextField
           name="contractNo"
           label="Contract number"
+          placeholder="Such as C-2207"
           autoCapitalize="characters"
           autoCorrect={false}
         />

@@ -38,7 +38,11 @@ export function TemplateEditorScreen({
       <FieldGroup
         icon="ticket-confirmation-outline"
         title="A new ticket starts with">
-        <FormTextField name="title" label="Title" />
+        <FormTextField
+          name="title"
+          label="Title"
+          placeholder="What is wrong?"
+        />
         <FormTextField
           name="description"
           label="Description"

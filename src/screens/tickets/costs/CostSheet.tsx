@@ -16,6 +16,8 @@ import {formatAmount} from '../../../utils/money';
 import {CurrencyPicker} from '../../pickers/CurrencyPicker';
 import {AmountPreview} from './AmountPreview';
 
+const MIN_NUMBER_FIELD_WIDTH = 120;
+
 interface Props extends SheetProps {
   ticket: LocalTicket;
 }
@@ -57,7 +59,7 @@ export function CostSheet({ticket, ...sheetProps}: Props): ReactElement {
           label="Description"
           placeholder="Part, labour or service"
         />
-        <FieldRow>
+        <FieldRow minFieldWidth={MIN_NUMBER_FIELD_WIDTH}>
           <FormTextField
             name="quantity"
             label="Quantity"
@@ -72,7 +74,7 @@ export function CostSheet({ticket, ...sheetProps}: Props): ReactElement {
             placeholder={formatAmount('0')}
           />
         </FieldRow>
-        <FieldRow>
+        <FieldRow minFieldWidth={MIN_NUMBER_FIELD_WIDTH}>
           <CurrencyPicker name="currency" />
           <AmountPreview values={formik.values} />
         </FieldRow>
