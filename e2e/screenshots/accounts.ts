@@ -1,5 +1,6 @@
-import {inviteMember, openMoreItem} from '../support/accounts';
+import {inviteMember, openHostedLogin, openMoreItem} from '../support/accounts';
 import {UserApi} from '../support/api';
+import {pressInSheet} from '../support/assets';
 import {captureScreen} from '../support/captureScreen';
 import {test} from '../support/fixtures';
 
@@ -26,6 +27,17 @@ test('server address and sign-in', async ({launchDevice, logins}) => {
   await device.signIn();
   await page.getByRole('button', {name: 'Retry'}).waitFor();
   await captureScreen(page, 'sign-in-failed');
+});
+
+test('hosted login', async ({launchDevice, logins}) => {
+  const {page} = await launchDevice(logins.newUser, 'auth=hosted');
+  const popup = await openHostedLogin(page);
+  await popup.getByLabel('Email address').waitFor();
+  await captureScreen(popup, 'hosted-login');
+
+  await popup.getByRole('link', {name: 'Create an account'}).click();
+  await popup.getByRole('heading', {name: 'Create an account'}).waitFor();
+  await captureScreen(popup, 'hosted-sign-up');
 });
 
 test('workspace select', async ({api, launchDevice, logins}) => {
@@ -86,7 +98,8 @@ test('more and settings', async ({seededDevice: {page}}) => {
   await captureScreen(page, 'settings-clear-cache');
 });
 
-test('members', async ({device: {page}, secondDevice, logins}) => {
+test('members', async ({device, secondDevice, logins}) => {
+  const {page} = device;
   await openMoreItem(secondDevice.page, 'Members');
   await captureScreen(secondDevice.page, 'members-read-only');
 
@@ -99,7 +112,14 @@ test('members', async ({device: {page}, secondDevice, logins}) => {
     .click();
   await captureScreen(page, 'members-menu');
 
-  await page.getByRole('button', {name: 'Cancel'}).click();
+  await pressInSheet(page, 'Remove from workspace');
+  await captureScreen(page, 'members-remove');
+
+  await pressInSheet(page, 'Cancel');
   await page.getByRole('button', {name: 'Invite member'}).click();
   await captureScreen(page, 'members-invite');
+
+  await pressInSheet(page, 'Cancel');
+  await device.goOffline();
+  await captureScreen(page, 'members-offline');
 });

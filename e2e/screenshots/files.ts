@@ -61,11 +61,27 @@ test('images and their viewer', async ({api, device, ticket}) => {
 
   await getButton(page, 'Delete').click();
   await captureScreen(page, 'files-delete');
-  await submitSheet(page, 'Keep');
+  await submitSheet(page, 'Cancel');
 
   await device.goOffline();
   await getButton(page, 'Show image 3').click();
   await captureScreen(page, 'files-viewer-offline');
+});
+
+test('an image that someone else deletes', async ({
+  api,
+  device: {page},
+  ticket,
+}) => {
+  await captureScreen(page, 'files-empty');
+  const {id} = await api.uploadFile(
+    {parentType: 'ticket', parentId: ticket.id, kind: 'image'},
+    readPhoto('ups-panel.jpg'),
+  );
+  await getButton(page, 'Open ups-panel.jpg').first().click();
+  await api.delete(`/files/${id}`);
+  await page.getByText('This file was deleted').waitFor();
+  await captureScreen(page, 'files-viewer-deleted');
 });
 
 test('running and failed uploads', async ({device}) => {

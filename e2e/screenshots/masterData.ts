@@ -1,4 +1,4 @@
-import {openMasterData, pressInSheet} from '../support/assets';
+import {fillFields, openMasterData, pressInSheet} from '../support/assets';
 import {captureScreen} from '../support/captureScreen';
 import {test} from '../support/fixtures';
 import {seedInventory, seedLongInventory} from '../support/inventory';
@@ -47,4 +47,24 @@ test('asset types', async ({api, openDevice}) => {
   await pressInSheet(page, 'Cancel');
   await page.getByRole('searchbox', {name: 'Search categories'}).fill('fax');
   await captureScreen(page, 'category-list-no-results');
+});
+
+test('a site that is edited offline and deleted by someone else', async ({
+  api,
+  device,
+}) => {
+  const {page} = device;
+  const site = await api.createSite({name: 'Depot', code: 'DP'});
+  await openMasterData(page, 'Sites');
+  await page.getByText('Depot').click();
+  await device.goOffline();
+  await fillFields(page, {City: 'Bonn'});
+  await getButton(page, 'Save').click();
+  await captureScreen(page, 'site-list-offline');
+
+  await page.getByText('Depot').click();
+  await api.delete(`/sites/${site.id}`);
+  await device.goOnline();
+  await page.getByText('deleted').first().waitFor();
+  await captureScreen(page, 'site-editor-deleted');
 });

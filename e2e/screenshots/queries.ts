@@ -59,6 +59,18 @@ test('queries that are absent, outdated or over the cap', async ({
   await captureScreen(page, 'query-results-capped');
 });
 
+test('a query that is deleted on another device', async ({
+  api,
+  device: {page},
+}) => {
+  const {id} = await api.post<{id: string}>('/queries', {name: 'Everything'});
+  await page.getByRole('tab', {name: 'Queries'}).click();
+  await page.getByText('Everything').click();
+  await api.delete(`/queries/${id}`);
+  await page.getByText('This query was deleted').waitFor();
+  await captureScreen(page, 'query-deleted');
+});
+
 test('Find similar', async ({seededDevice: {page}}) => {
   await getButton(page, 'New ticket').click();
   await getTextbox(page, 'Title').fill('VPN');

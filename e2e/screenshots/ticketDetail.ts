@@ -65,8 +65,9 @@ test('ticket detail and its sheets', async ({seededDevice: {page}}) => {
 });
 
 test('ticket detail open, closed and beside the list', async ({
-  seededDevice: {page},
+  seededDevice: device,
 }) => {
+  const {page} = device;
   await openTicket(page, 'Printer jam on second floor');
   await captureScreen(page, 'ticket-open');
   await getButton(page, 'Back').click();
@@ -81,6 +82,9 @@ test('ticket detail open, closed and beside the list', async ({
   await page.getByText('No ticket selected').waitFor();
   await openTicket(page, SWITCH_TICKET_TITLE);
   await captureScreen(page, 'tickets-two-pane');
+
+  await device.goOffline();
+  await captureScreen(page, 'tickets-two-pane-offline');
 });
 
 test('ticket with long text and a rejected comment', async ({
@@ -138,6 +142,6 @@ test('ticket that is missing or not cached', async ({api, device}) => {
   await captureScreen(page, 'ticket-not-found');
 
   await device.goOffline();
-  await page.getByText('This ticket could not be loaded').waitFor();
+  await page.getByText('Can’t load this ticket').waitFor();
   await captureScreen(page, 'ticket-not-cached');
 });
