@@ -53,6 +53,20 @@ test('a double tap on Send does not open the camera', async () => {
   expect(services.imagePicker.takePhoto).not.toHaveBeenCalled();
 });
 
+test('a double tap on Reopen does not open the camera', async () => {
+  const {services} = await renderTicketDetail({
+    status: 'closed',
+    closedAt: new Date().toISOString(),
+    resolution: 'Replaced roller',
+  });
+  freezeClock();
+
+  await pressButton('Reopen');
+  await pressButton('Take photo');
+
+  expect(services.imagePicker.takePhoto).not.toHaveBeenCalled();
+});
+
 test('a double tap on "Save and add another" does not submit the next form', async () => {
   await renderAssetList();
   await pressButton('Create first asset');

@@ -2,7 +2,7 @@ import {useCallback, useRef} from 'react';
 
 const DOUBLE_TAP_INTERVAL_MS = 350;
 
-interface DoubleTapGuard {
+export interface DoubleTapGuard {
   recordTap: () => void;
   /** Calls `action`, unless this tap and the recorded one form a double tap. */
   runUnlessDoubleTap: (action: () => void) => void;

@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {StyleSheet, TextInput, View} from 'react-native';
 
 import {IconAction} from '../../../components/controls/IconAction';
-import {useDoubleTapGuard} from '../../../components/controls/useDoubleTapGuard';
+import type {DoubleTapGuard} from '../../../components/controls/useDoubleTapGuard';
 import {Notice} from '../../../components/states/Notice';
 import {spacing, TOUCH_TARGET_SIZE} from '../../../config/metrics';
 import {useThemeColors} from '../../../config/theme';
@@ -15,19 +15,25 @@ import {useTextForm} from './useTextForm';
 interface Props {
   ticketId: string;
   selection: FileSelection;
+  /** The camera button takes the position of Send and of Reopen. */
+  cameraGuard: DoubleTapGuard;
   onSent: () => void;
 }
 
-export function CommentBar({ticketId, selection, onSent}: Props): ReactElement {
+export function CommentBar({
+  ticketId,
+  selection,
+  cameraGuard,
+  onSent,
+}: Props): ReactElement {
   const colors = useThemeColors();
   const {addComment} = useTicketActions(ticketId);
-  const {recordTap, runUnlessDoubleTap} = useDoubleTapGuard();
   const {text, setText, error, submitText} = useTextForm({
     draftName: 'comment',
     ticketId,
     field: commentField,
     onSubmit(body) {
-      recordTap();
+      cameraGuard.recordTap();
       addComment(body);
       onSent();
     },
@@ -43,7 +49,7 @@ export function CommentBar({ticketId, selection, onSent}: Props): ReactElement {
   const cameraAction = {
     icon: 'camera',
     label: 'Take photo',
-    onPress: () => runUnlessDoubleTap(selection.takePhoto),
+    onPress: () => cameraGuard.runUnlessDoubleTap(selection.takePhoto),
   } as const;
   const sendAction = {
     icon: 'send',

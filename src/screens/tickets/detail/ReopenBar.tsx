@@ -7,8 +7,19 @@ import {ActionButton} from '../../../components/controls/ActionButton';
 import {spacing} from '../../../config/metrics';
 import {useTicketCommands} from './useTicketCommands';
 
-export function ReopenBar({ticketId}: {ticketId: string}): ReactElement {
+interface Props {
+  ticketId: string;
+  onReopened: () => void;
+}
+
+export function ReopenBar({ticketId, onReopened}: Props): ReactElement {
   const {reopenTicket} = useTicketCommands(ticketId);
+
+  function handlePress(): void {
+    reopenTicket();
+    onReopened();
+  }
+
   return (
     <View style={styles.bar}>
       <Icon name="lock-outline" size={18} />
@@ -22,7 +33,7 @@ export function ReopenBar({ticketId}: {ticketId: string}): ReactElement {
         variant="tonal"
         icon="restore"
         label="Reopen"
-        onPress={reopenTicket}
+        onPress={handlePress}
       />
     </View>
   );

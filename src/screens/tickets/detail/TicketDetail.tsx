@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 
 import type {IconActionProps} from '../../../components/controls/IconAction';
+import {useDoubleTapGuard} from '../../../components/controls/useDoubleTapGuard';
 import {ScreenScaffold} from '../../../components/layout/ScreenScaffold';
 import {useSheet} from '../../../components/sheets/useSheet';
 import type {LocalTicket} from '../../../domain/records';
@@ -27,6 +28,7 @@ export function TicketDetail({ticket}: {ticket: LocalTicket}): ReactElement {
   const menu = useSheet();
   const costSheet = useSheet();
   const resolutionSheet = useSheet();
+  const cameraGuard = useDoubleTapGuard();
   const isClosed = ticket.status === 'closed';
   const menuAction: IconActionProps = {
     icon: 'dots-vertical',
@@ -45,11 +47,15 @@ export function TicketDetail({ticket}: {ticket: LocalTicket}): ReactElement {
         scrollRef={scrollRef}
         footer={
           isClosed ? (
-            <ReopenBar ticketId={ticket.id} />
+            <ReopenBar
+              ticketId={ticket.id}
+              onReopened={cameraGuard.recordTap}
+            />
           ) : (
             <CommentBar
               ticketId={ticket.id}
               selection={selection}
+              cameraGuard={cameraGuard}
               onSent={scrollToEnd}
             />
           )
