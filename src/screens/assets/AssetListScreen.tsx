@@ -6,6 +6,7 @@ import {EmptyState} from '../../components/states/EmptyState';
 import {type AssetFilter, EMPTY_ASSET_FILTER} from '../../domain/assetFilter';
 import {useHasNoRecords} from '../../hooks/useHasNoRecords';
 import type {HomeTabProps} from '../../navigation/routes';
+import {useSinglePaneDetail} from '../../navigation/useSinglePaneDetail';
 import {AssetDetail} from './detail/AssetDetail';
 import {AssetList} from './list/AssetList';
 
@@ -31,6 +32,7 @@ export function AssetListScreen({
     (assetId: string) => navigation.navigate('AssetDetail', {assetId}),
     [navigation],
   );
+  useSinglePaneDetail(selectedId, pushDetail);
 
   return (
     <TwoPaneLayout

@@ -6,6 +6,7 @@ import {TwoPaneLayout} from '../../../components/layout/TwoPaneLayout';
 import {EmptyState} from '../../../components/states/EmptyState';
 import {useHasNoRecords} from '../../../hooks/useHasNoRecords';
 import type {HomeTabProps} from '../../../navigation/routes';
+import {useSinglePaneDetail} from '../../../navigation/useSinglePaneDetail';
 import {TicketDetail} from '../detail/TicketDetail';
 import {TicketLoader} from '../TicketLoader';
 import {TicketListPane} from './TicketListPane';
@@ -24,6 +25,9 @@ export function TicketListScreen({
         ? navigation.setParams({ticketId})
         : navigation.navigate('TicketDetail', {ticketId}),
     [isTwoPane, navigation],
+  );
+  useSinglePaneDetail(route.params?.ticketId, ticketId =>
+    navigation.navigate('TicketDetail', {ticketId}),
   );
 
   return (
