@@ -2,6 +2,7 @@ import {inviteMember, openHostedLogin, openMoreItem} from '../support/accounts';
 import {UserApi} from '../support/api';
 import {pressInSheet} from '../support/assets';
 import {captureScreen} from '../support/captureScreen';
+import {createJpeg} from '../support/files';
 import {test} from '../support/fixtures';
 
 test('server address and sign-in', async ({launchDevice, logins}) => {
@@ -66,19 +67,29 @@ test('workspace select', async ({api, launchDevice, logins}) => {
   await captureScreen(page, 'workspaces');
 });
 
-test('removed member with unsent work', async ({
-  api,
-  logins,
-  secondDevice: {page},
-}) => {
+test('removed member with unsent work', async ({api, logins, secondDevice}) => {
+  const {page} = secondDevice;
   await page.getByRole('button', {name: 'Create', exact: true}).click();
   await page.getByRole('textbox', {name: 'Title'}).fill('Switch fan noisy');
+  await page
+    .getByRole('textbox', {name: 'Description'})
+    .fill('The fan of the core switch rattles since the power cut.');
+  await page.getByRole('button', {name: 'Add image'}).click();
+  await secondDevice.chooseFiles(
+    page.getByRole('button', {name: 'Take photo'}),
+    [await createJpeg(page, {name: 'rack.jpg'})],
+  );
+  await page.getByRole('button', {name: 'Open rack.jpg'}).waitFor();
   await api.delete(
     `/members/${(await new UserApi(logins.admin).get<{id: string}>('/me')).id}`,
   );
   await page.getByText('You are no longer a member').waitFor();
   await captureScreen(page, 'workspaces-removed');
 
+  await page.getByRole('button', {name: 'Review the unsent work'}).click();
+  await captureScreen(page, 'workspaces-unsent-work');
+
+  await page.getByRole('button', {name: 'Back'}).click();
   await page.getByRole('button', {name: 'Sign out'}).click();
   await captureScreen(page, 'sign-out-unsent');
 });

@@ -4,6 +4,7 @@ import {useStore} from 'zustand';
 
 import {useLinkedWorkspace} from '../hooks/useRecordLinks';
 import {useAccountRuntime, WorkspaceRuntimeContext} from '../hooks/useRuntime';
+import {UnsentWorkScreen} from '../screens/workspaces/UnsentWorkScreen';
 import {WorkspaceSelectScreen} from '../screens/workspaces/WorkspaceSelectScreen';
 import {LinkedWorkspaceNavigator} from './LinkedWorkspaceNavigator';
 import type {AccountStackParams} from './sessionRoutes';
@@ -31,6 +32,7 @@ export function AccountNavigator(): ReactElement {
             name="WorkspaceSelect"
             component={WorkspaceSelectScreen}
           />
+          <Stack.Screen name="UnsentWork" component={UnsentWorkScreen} />
         </Stack.Navigator>
       </ThemedContainer>
     </WorkspaceRuntimeContext>

@@ -12,6 +12,7 @@ export type SignInStackParams = {
 export type AccountStackParams = {
   Workspace: NavigatorScreenParams<WorkspaceStackParams> | undefined;
   WorkspaceSelect: undefined;
+  UnsentWork: {workspaceId: string};
 };
 
 export function useSignInNavigation(): NativeStackNavigationProp<SignInStackParams> {

@@ -19,7 +19,7 @@ const CHANGE_ICONS: Record<Change['kind'], IconName> = {
 
 interface Props {
   change: Change;
-  subtitle: string;
+  subtitle?: string;
   onPress?: () => void;
   onDiscard?: () => void;
 }

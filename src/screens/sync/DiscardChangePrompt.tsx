@@ -3,25 +3,13 @@ import type {ReactElement} from 'react';
 import type {SheetProps} from '../../components/sheets/BottomSheet';
 import {ConfirmPrompt} from '../../components/sheets/ConfirmPrompt';
 import {useSnackbar} from '../../components/states/useSnackbar';
-import {filterFields} from '../../domain/records';
-import type {FieldValues} from '../../domain/records';
 import {usePendingChangeActions} from '../../hooks/usePendingChanges';
 import type {Mutation} from '../../sync/outbox/Mutation';
-import {formatFieldValue} from './fieldText';
 import {FieldValueList} from './FieldValueList';
-import {joinCounts} from './mutationText';
+import {getEnteredFields, joinCounts} from './mutationText';
 
 interface Props extends SheetProps {
   mutation: Mutation;
-}
-
-/** A create also holds the fields that the user has left empty. */
-function getEnteredFields(mutation: Mutation): FieldValues {
-  return filterFields(
-    'fields' in mutation ? mutation.fields : {},
-    (name, value) =>
-      mutation.kind !== 'create' || formatFieldValue(name, value) !== '',
-  );
 }
 
 /** Shows what the change holds, and what depends on it, before it is discarded. */

@@ -6,16 +6,18 @@ import type {FieldValues} from '../../domain/records';
 import {getFieldLabel} from './fieldText';
 import {FieldValue} from './FieldValue';
 
-export function FieldValueList({
-  values,
-}: {
+interface Props {
+  header?: ReactElement;
   values: FieldValues;
-}): ReactElement | null {
-  if (!hasFields(values)) {
+}
+
+export function FieldValueList({header, values}: Props): ReactElement | null {
+  if (!header && !hasFields(values)) {
     return null;
   }
   return (
     <RowGroup>
+      {header}
       {Object.entries(values).map(([name, value]) => (
         <FieldValue
           key={name}

@@ -1,9 +1,20 @@
+import {filterFields} from '../../domain/records';
+import type {FieldValues} from '../../domain/records';
 import {describeFieldErrors} from '../../domain/validation';
 import type {QueueEntry} from '../../sync/outbox/dependencies';
-import type {Rejection} from '../../sync/outbox/Mutation';
+import type {Mutation, Rejection} from '../../sync/outbox/Mutation';
 import {describeErrorCode} from '../../utils/errorText';
 import {formatCount} from '../../utils/plural';
-import {getFieldLabel, joinWords} from './fieldText';
+import {formatFieldValue, getFieldLabel, joinWords} from './fieldText';
+
+/** A create also holds the fields that the user has left empty. */
+export function getEnteredFields(mutation: Mutation): FieldValues {
+  return filterFields(
+    'fields' in mutation ? mutation.fields : {},
+    (name, value) =>
+      mutation.kind !== 'create' || formatFieldValue(name, value) !== '',
+  );
+}
 
 export function describeRejection({code, fieldErrors}: Rejection): string {
   if (code === null) {

@@ -5,6 +5,7 @@ import {Card} from '../../components/content/Card';
 import {IconCircle} from '../../components/content/IconCircle';
 import {ListRow} from '../../components/content/ListRow';
 import {ActionButton} from '../../components/controls/ActionButton';
+import {ButtonRow} from '../../components/controls/ButtonRow';
 import {TextLink} from '../../components/controls/TextLink';
 import {ConfirmPrompt} from '../../components/sheets/ConfirmPrompt';
 import {useSheet} from '../../components/sheets/useSheet';
@@ -12,6 +13,7 @@ import {Notice} from '../../components/states/Notice';
 import {useDirectAction} from '../../hooks/useDirectAction';
 import {useUnsentWork} from '../../hooks/useUnsentWork';
 import {useWorkspaceSelection} from '../../hooks/useWorkspaceSelection';
+import {useAccountNavigation} from '../../navigation/sessionRoutes';
 
 /** Tells a removed member what happened, and keeps their unsent work until they discard it. */
 export function LostWorkspaceCard({
@@ -19,6 +21,7 @@ export function LostWorkspaceCard({
 }: {
   workspace: Workspace;
 }): ReactElement {
+  const navigation = useAccountNavigation();
   const unsentWork = useUnsentWork(id);
   const {discardWorkspace} = useWorkspaceSelection();
   const {runAction} = useDirectAction();
@@ -47,12 +50,22 @@ export function LostWorkspaceCard({
             title={`Not sent: ${unsentWork}.`}
             message="This work stays on your device, and continues if an owner invites you again."
           />
-          <ActionButton
-            variant="neutral"
-            label="Discard"
-            accessibleLabel={`Discard the unsent work of ${name}`}
-            onPress={discardPrompt.open}
-          />
+          <ButtonRow>
+            <ActionButton
+              variant="neutral"
+              label="Discard"
+              accessibleLabel={`Discard the unsent work of ${name}`}
+              onPress={discardPrompt.open}
+            />
+            <ActionButton
+              variant="tonal"
+              label="Review"
+              accessibleLabel={`Review the unsent work of ${name}`}
+              onPress={() =>
+                navigation.navigate('UnsentWork', {workspaceId: id})
+              }
+            />
+          </ButtonRow>
         </>
       )}
       <ConfirmPrompt
