@@ -57,13 +57,13 @@ export function createWorkspaceSelection(
     loadWorkspaces: () => Promise<Workspace[]>,
   ): Promise<Workspace[]> {
     // Read before the request: the response omits a workspace that is joined while it is pending.
-    const localIds = Object.keys(store.getState().localWorkspaces);
+    const {localWorkspaces} = store.getState();
     const workspaces = await loadWorkspaces();
-    for (const localId of localIds) {
+    for (const {id: localId, hasAccess} of Object.values(localWorkspaces)) {
       const workspace = workspaces.find(({id}) => id === localId);
       if (workspace) {
         updateLocalWorkspace(store, localId, {...workspace, hasAccess: true});
-      } else {
+      } else if (hasAccess) {
         await markAccessLost(localId);
       }
     }
