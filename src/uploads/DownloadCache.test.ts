@@ -56,6 +56,17 @@ test('downloads a file again after the operating system has deleted it', async (
   expect(await readContent(file)).toBe('log');
 });
 
+test('downloads a file after the directory could not be read at start', async () => {
+  const file = seedAttachment('log');
+  jest
+    .spyOn(device.services.fileSystem, 'listFiles')
+    .mockRejectedValueOnce(new Error('the directory was deleted'));
+
+  await device.startApp();
+
+  expect(await readContent(file)).toBe('log');
+});
+
 test('refreshes an expired access token', async () => {
   const file = seedAttachment('log');
   await runPendingWork();

@@ -49,9 +49,9 @@ export class DownloadCache {
     this.temporaryDirectory = `${options.directory}/temporary`;
   }
 
-  /** Reads the directory, once. */
+  /** Reads the directory, once. It never rejects: a file that was not found is downloaded again. */
   initialize(): Promise<void> {
-    this.initialization ??= this.loadEntries();
+    this.initialization ??= this.loadEntries().catch(() => undefined);
     return this.initialization;
   }
 
