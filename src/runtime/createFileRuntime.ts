@@ -37,11 +37,11 @@ function createFileParents({
   cache,
   records,
   drafts,
-  canUploadTo,
+  canStartUpload,
   storeFile,
 }: Sync): FileParents {
   return {
-    canUploadTo,
+    canStartUpload,
     storeFile,
     isDraft: parentId => hasNewRecordDraft(drafts, parentId),
     listReadyFiles: parent =>

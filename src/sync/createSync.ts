@@ -15,7 +15,7 @@ import {createDirectRequests} from './cache/directRequests';
 import type {DirectRequests} from './cache/directRequests';
 import {evictClosedTickets} from './cache/evictClosedTickets';
 import {createRecordCache} from './cache/recordCache';
-import {canUploadTo} from './canUploadTo';
+import {canStartUpload} from './canStartUpload';
 import {createRecordWrites} from './editing/recordWrites';
 import type {RecordWrites} from './editing/recordWrites';
 import {createTicketWrites} from './editing/ticketWrites';
@@ -24,7 +24,7 @@ import {guardWrites} from './guardWrites';
 import {startLiveUpdates} from './liveUpdates';
 import {createOutboxRunner} from './outbox/outboxRunner';
 import {createOutboxStore, findMutation} from './outbox/outboxStore';
-import type {PendingUploads} from './PendingUploads';
+import type {PendingUpload, PendingUploads} from './PendingUploads';
 import {createRecordView} from './recordView';
 import type {SyncContext} from './SyncContext';
 import {createSyncTriggers} from './syncTriggers';
@@ -47,7 +47,7 @@ export interface Sync extends SyncContext, ChangePuller, DirectRequests {
   writes: RecordWrites & TicketWrites;
   /** Sends the outbox now, without waiting for a retry delay. */
   sendMutations: () => Promise<void>;
-  canUploadTo: (parentId: string) => boolean;
+  canStartUpload: (upload: PendingUpload) => boolean;
   /** Empties the cache and starts to reload it. Unsent work stays. */
   clearCache: () => Promise<void>;
   setForeground: (isForeground: boolean) => void;
@@ -113,7 +113,7 @@ export function createSync(options: SyncOptions): Sync {
     pullChanges,
     pullStore,
     sendMutations,
-    canUploadTo: parentId => canUploadTo(context, parentId),
+    canStartUpload: upload => canStartUpload(context, upload),
     async clearCache() {
       await context.writeCache(cache.clear);
       void pullChanges();

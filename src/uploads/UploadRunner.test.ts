@@ -171,6 +171,22 @@ test('sends a queued Close only after the earlier upload is ready', async () => 
   expect(device.listServerFiles()).toMatchObject([{state: 'ready'}]);
 });
 
+test('uploads a photo that follows a queued Close and Reopen', async () => {
+  const {server, ticket, workspace} = device;
+  await device.setConnected(false);
+  workspace.writes.closeTicket(ticket.id, 'Cleaned the tray');
+  workspace.writes.reopenTicket(ticket.id);
+  await device.takePhoto();
+  const closeResponse = server.faults.delayResponse(/close$/);
+  await device.setConnected(true);
+
+  await device.retryAll();
+  closeResponse.release();
+  await runPendingWork();
+
+  expect(device.listServerFiles()).toMatchObject([{state: 'ready'}]);
+});
+
 test("Reopen unblocks a queued Close that waits for a photo refused after another member's Close", async () => {
   const {server, ticket, workspace} = device;
   await device.setConnected(false);

@@ -90,7 +90,7 @@ export class UploadRunner {
           this.setState(upload.id, {status: 'staged'});
         } else if (!isConnected) {
           this.failUpload(upload.id, 'offline');
-        } else if (parents.canUploadTo(upload.parentId)) {
+        } else if (parents.canStartUpload(upload)) {
           this.startTask(upload, 'uploading', signal =>
             this.sendUpload(upload, signal),
           );

@@ -151,8 +151,9 @@ test('an upload may start once its parent’s create is accepted', async () => {
   const {device} = await startScenario();
 
   const ticketId = device.sync.writes.createRecord('tickets', TICKET_FIELDS);
-  expect(device.sync.canUploadTo(ticketId)).toBe(false);
+  const upload = {id: 'photo', parentId: ticketId};
+  expect(device.sync.canStartUpload(upload)).toBe(false);
 
   await flushPromises();
-  expect(device.sync.canUploadTo(ticketId)).toBe(true);
+  expect(device.sync.canStartUpload(upload)).toBe(true);
 });
