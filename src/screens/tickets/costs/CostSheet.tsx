@@ -1,4 +1,5 @@
 import {FormikProvider, useFormik} from 'formik';
+import {useRef} from 'react';
 import type {ReactElement} from 'react';
 
 import {FieldRow} from '../../../components/forms/FieldRow';
@@ -28,6 +29,7 @@ export function CostSheet({ticket, ...sheetProps}: Props): ReactElement {
   const {addCost} = useTicketActions(ticket.id);
   const showSnackbar = useSnackbar();
   const schema = createCostFormSchema(ticket.currency);
+  const savedValues = useRef<CostFormValues>(undefined);
   const formik = useFormik<CostFormValues>({
     initialValues: {
       description: '',
@@ -39,6 +41,11 @@ export function CostSheet({ticket, ...sheetProps}: Props): ReactElement {
     enableReinitialize: !sheetProps.isOpen,
     validate: values => validateForm(schema, values),
     onSubmit(values, {resetForm}) {
+      // Two taps before the next render submit the same object twice.
+      if (values === savedValues.current) {
+        return;
+      }
+      savedValues.current = values;
       addCost(schema.parse(values));
       sheetProps.onDismiss();
       showSnackbar('Cost added');

@@ -5,6 +5,7 @@ import {Icon} from '../../../components/content/Icon';
 import {Typography} from '../../../components/content/Typography';
 import {ActionButton} from '../../../components/controls/ActionButton';
 import {spacing} from '../../../config/metrics';
+import {useTextDraft} from '../../../hooks/useTextDraft';
 import {useTicketCommands} from './useTicketCommands';
 
 interface Props {
@@ -14,6 +15,7 @@ interface Props {
 
 export function ReopenBar({ticketId, onReopened}: Props): ReactElement {
   const {reopenTicket} = useTicketCommands(ticketId);
+  const hasCommentDraft = useTextDraft('comment', ticketId).text !== '';
 
   function handlePress(): void {
     reopenTicket();
@@ -27,7 +29,9 @@ export function ReopenBar({ticketId, onReopened}: Props): ReactElement {
         variant="secondary"
         color="onSurfaceVariant"
         style={styles.text}>
-        Closed tickets are read-only.
+        {hasCommentDraft
+          ? 'Your comment is kept. Reopen to send it.'
+          : 'Closed tickets are read-only.'}
       </Typography>
       <ActionButton
         variant="tonal"
