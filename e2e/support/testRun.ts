@@ -1,5 +1,5 @@
 /** The addresses and paths of one Playwright run. */
-export interface TestRun {
+interface TestRun {
   serverUrl: string;
   previewUrl: string;
   loginDirectory: string;

@@ -12,7 +12,7 @@ export interface TokenSource {
   refreshAccessToken: (rejectedToken: string) => Promise<string>;
 }
 
-export interface ApiClientOptions {
+interface ApiClientOptions {
   /** The server address, followed by `/w/<id>` for a workspace's client. */
   baseUrl: string;
   adapter: AxiosRequestConfig['adapter'];

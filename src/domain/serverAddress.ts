@@ -1,6 +1,6 @@
 export type ServerAddressProblem = 'empty' | 'malformed' | 'insecure';
 
-export type ParsedServerAddress =
+type ParsedServerAddress =
   {serverUrl: string} | {problem: ServerAddressProblem};
 
 const SCHEME = '(?:(https?)://)?';

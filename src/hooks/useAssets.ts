@@ -3,11 +3,12 @@ import {useMemo, useState} from 'react';
 import type {Asset} from '../api/types';
 import {type AssetFilter, filterAssets} from '../domain/assetFilter';
 import {createNameSort} from '../domain/nameSort';
-import {getTicketKeys, type ListedTicket} from '../domain/ticketKeys';
+import type {ListedTicket} from '../domain/ticketKeys';
+import {sortTickets} from '../domain/ticketSort';
 import {useRecords} from './useRecords';
 import {useWorkspaceRuntime} from './useRuntime';
 
-export interface AssetMatches {
+interface AssetMatches {
   /** Sorted by name. */
   matches: Asset[];
   /** The number of assets in the workspace, whether or not they match. */
@@ -36,14 +37,11 @@ export function useUnclosedAssetTickets(assetId: string): ListedTicket[] {
   const tickets = useRecords('tickets');
   return useMemo(
     () =>
-      tickets
-        .filter(
+      sortTickets(
+        tickets.filter(
           ticket => ticket.assetId === assetId && ticket.status !== 'closed',
-        )
-        .sort(
-          (left, right) =>
-            getTicketKeys(right).updatedAtMs - getTicketKeys(left).updatedAtMs,
         ),
+      ),
     [tickets, assetId],
   );
 }

@@ -1,10 +1,10 @@
 import {useEffect, useEffectEvent} from 'react';
 
-import type {FileRecord} from '../api/types';
+import type {FileParent} from '../domain/files';
 import {hasNewRecordDraft} from '../stores/draftStore';
 import {useWorkspaceRuntime} from './useRuntime';
 
-interface CaptureTarget extends Pick<FileRecord, 'parentType' | 'parentId'> {
+interface CaptureTarget extends FileParent {
   /** Whether the parent is a new record that exists only in its editor. */
   isDraft: boolean;
 }

@@ -1,15 +1,14 @@
 import {deleteMember, updateMemberRole} from '../api/members';
 import type {Member, Role} from '../api/types';
+import {sortByName} from '../domain/nameSort';
 import {useRecords} from './useRecords';
 import {useWorkspaceRuntime} from './useRuntime';
 
 /** Returns the members who have not been removed, ordered by name. */
 export function useMembers(): Member[] {
-  return useRecords('members')
-    .filter(({removedAt}) => removedAt === null)
-    .sort((first, second) =>
-      first.displayName.localeCompare(second.displayName),
-    );
+  return sortByName(
+    useRecords('members').filter(({removedAt}) => removedAt === null),
+  );
 }
 
 interface MemberActions {

@@ -5,13 +5,12 @@ import type {
 } from '@react-navigation/native';
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 
-import type {Category, FileRecord} from '../api/types';
+import type {Category} from '../api/types';
+import type {FileParent} from '../domain/files';
 import type {TicketFilter} from '../domain/ticketFilter';
 import type {SelectedFile} from '../platform/PlatformServices';
 
-type FileParams = Pick<FileRecord, 'parentType' | 'parentId'> & {
-  fileId: string;
-};
+type FileParams = FileParent & {fileId: string};
 type QueryParams = {queryId?: string; filter?: TicketFilter};
 
 export type HomeTabParams = {

@@ -7,12 +7,12 @@ export type RequestMatcher =
   string | RegExp | ((request: FakeRequest) => boolean);
 
 /** Resolves null for a lost connection. `runRoute` applies the request to the server's state. */
-export type Interceptor = (
+type Interceptor = (
   runRoute: () => FakeResponse,
   request: FakeRequest,
 ) => FakeResponse | null | Promise<FakeResponse | null>;
 
-export interface Delay {
+interface Delay {
   /** Resolves when a matching request has arrived. */
   arrival: Promise<void>;
   release: () => void;

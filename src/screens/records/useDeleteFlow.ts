@@ -6,8 +6,8 @@ import {getRecordLabel, type ListedRecord} from '../../domain/records';
 import type {ListedTicket} from '../../domain/ticketKeys';
 import {
   type DeletableResource,
-  useDeletionAttempt,
-} from '../../hooks/useDeletionAttempt';
+  useRecordDeletion,
+} from '../../hooks/useRecordDeletion';
 
 interface Options {
   resource: DeletableResource;
@@ -28,7 +28,7 @@ export function useDeleteFlow({
   onInUse,
   onDeleted,
 }: Options): DeleteFlow {
-  const {blockedReason, attemptDeletion} = useDeletionAttempt(
+  const {blockedReason, attemptDeletion} = useRecordDeletion(
     resource,
     record.id,
   );

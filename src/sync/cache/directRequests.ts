@@ -1,6 +1,7 @@
 import {hasErrorCode} from '../../api/errors';
 import {getTicket, sendDelete} from '../../api/records';
 import type {FileRecord} from '../../api/types';
+import {getParentResource} from '../../domain/files';
 import type {EditableResource} from '../../domain/records';
 import {removeDrafts} from '../../stores/draftStore';
 import {replaceCosts} from '../outbox/applyTicketMutation';
@@ -32,15 +33,17 @@ function ignoreNotFound(error: unknown): void {
 
 function replaceFile(
   cache: RecordCache,
-  {id, parentType, parentId}: FileReference,
+  reference: FileReference,
   replacement: FileRecord[],
 ): void {
-  const resource = parentType === 'ticket' ? 'tickets' : 'assets';
-  const parent = cache.getRecord(resource, parentId);
+  const resource = getParentResource(reference);
+  const parent = cache.getRecord(resource, reference.parentId);
   if (!parent) {
     return;
   }
-  const files = parent.files.filter(file => file.id !== id).concat(replacement);
+  const files = parent.files
+    .filter(({id}) => id !== reference.id)
+    .concat(replacement);
   const firstImageId = files.find(({kind}) => kind === 'image')?.id ?? null;
   cache.putRecord(
     resource,
