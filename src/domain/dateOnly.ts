@@ -7,7 +7,7 @@ import {startOfDay} from 'date-fns/startOfDay';
 /** A calendar day as `YYYY-MM-DD`. Values sort and compare as strings. */
 export type DateOnly = string;
 
-export interface InstantRange {
+interface InstantRange {
   /** Inclusive. */
   start?: Date;
   /** Exclusive. */

@@ -5,7 +5,7 @@ import type {DecimalLimit} from '../config/fieldLimits';
 export type DecimalError =
   'malformed' | 'negative' | 'ambiguous' | 'too_many_decimals' | 'too_large';
 
-export type DecimalResult = {value: Big} | {error: DecimalError};
+type DecimalResult = {value: Big} | {error: DecimalError};
 
 // German and Swiss invoices write a whole amount as `12,-` or `12.–`.
 const NO_CENTS_PATTERN = /([.,])[-–]{1,2}$/;

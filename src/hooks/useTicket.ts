@@ -5,7 +5,7 @@ import type {LocalTicket} from '../domain/records';
 import {useConnectivity} from './useConnectivity';
 import {useWorkspaceRuntime} from './useRuntime';
 
-export type TicketState =
+type TicketState =
   | {status: 'ready'; ticket: LocalTicket}
   | {status: 'loading'}
   | {status: 'failed'; error: unknown; retry: () => void}

@@ -11,7 +11,7 @@ import {
 import {useWorkspaceRuntime} from './useRuntime';
 
 /** Each action but `deleteCost` is stored in the outbox before it returns. */
-export interface TicketActions {
+interface TicketActions {
   startTicket: () => void;
   assignToMe: () => void;
   /** `body` is the text of the ticket's comment draft. */

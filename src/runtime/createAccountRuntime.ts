@@ -2,13 +2,13 @@ import type {QueryClient} from '@tanstack/react-query';
 import {createStore} from 'zustand';
 import type {StoreApi} from 'zustand';
 
-import {createApiClient} from '../api/client';
 import type {ApiClient} from '../api/client';
 import type {User} from '../api/types';
 import type {PlatformServices} from '../platform/PlatformServices';
 import type {ConnectionStore} from '../stores/connectionStore';
 import {startAccountQueries} from './accountQueries';
 import {openAccountStorage} from './accountStorage';
+import {createServerClient} from './createServerClient';
 import {createWorkspaceRuntime} from './createWorkspaceRuntime';
 import type {WorkspaceRuntime} from './createWorkspaceRuntime';
 import type {StoreOpener} from './encryptedStorage';
@@ -61,13 +61,7 @@ export function createAccountRuntime({
     createStore(() => ({runtime: null}));
 
   function createClient(baseUrl: string): ApiClient {
-    return createApiClient({
-      baseUrl,
-      adapter: services.httpAdapter,
-      tokenSource: tokens,
-      onReachabilityChange: isServerReachable =>
-        connectionStore.setState({isServerReachable}),
-    });
+    return createServerClient(baseUrl, {services, connectionStore, tokens});
   }
 
   function openWorkspace(workspaceId: string): WorkspaceRuntime {

@@ -2,7 +2,6 @@ import {createStore} from 'zustand';
 import type {StoreApi} from 'zustand';
 
 import {getCurrentUser} from '../api/account';
-import {createApiClient} from '../api/client';
 import type {User} from '../api/types';
 import type {
   AuthTokens,
@@ -13,6 +12,7 @@ import type {ConnectionStore} from '../stores/connectionStore';
 import type {SessionStore} from '../stores/sessionStore';
 import {createAccountRuntime} from './createAccountRuntime';
 import type {AccountRuntime} from './createAccountRuntime';
+import {createServerClient} from './createServerClient';
 import type {StoreOpener} from './encryptedStorage';
 import {createSessionTokens} from './sessionTokens';
 import type {SessionTokens} from './sessionTokens';
@@ -84,12 +84,10 @@ export function createSession({
     if (result.status === 'signedIn') {
       await secrets.setSecret('refreshToken', result.tokens.refreshToken);
       const tokens = createTokens(serverUrl, result.tokens);
-      const client = createApiClient({
-        baseUrl: serverUrl,
-        adapter: services.httpAdapter,
-        tokenSource: tokens,
-        onReachabilityChange: isServerReachable =>
-          connectionStore.setState({isServerReachable}),
+      const client = createServerClient(serverUrl, {
+        services,
+        connectionStore,
+        tokens,
       });
       startAccount(serverUrl, await getCurrentUser(client), tokens);
     }

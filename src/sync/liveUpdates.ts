@@ -6,7 +6,7 @@ const POLL_INTERVAL_MS = 60_000;
 /** The server sends a message at least every 25 s. Android reports no dead connection by itself. */
 const HEARTBEAT_TIMEOUT_MS = 60_000;
 
-export interface LiveUpdateOptions {
+interface LiveUpdateOptions {
   url: string;
   openSocket: SocketFactory;
   tokenSource: TokenSource;

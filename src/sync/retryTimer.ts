@@ -1,7 +1,7 @@
 const FIRST_DELAY_MS = 1_000;
 const DEFAULT_MAX_DELAY_MS = 30_000;
 
-export interface RetryTimer {
+interface RetryTimer {
   /** Schedules the callback. The delay doubles with each call until `reset`. */
   schedule: () => void;
   /** Cancels a scheduled call and restores the first delay. */

@@ -16,7 +16,7 @@ import {
 } from './ScrollBody';
 import {useScreenInsets} from './useScreenInsets';
 
-export interface ScreenScaffoldProps
+interface ScreenScaffoldProps
   extends
     ScreenHeaderProps,
     Pick<ScrollBodyProps, 'refresh' | 'scrollRef' | 'children'> {

@@ -7,7 +7,7 @@ const MIN_DETAIL_COLUMNS_WIDTH = 700;
 const MAX_SHORT_WINDOW_HEIGHT = 480;
 const MIN_LANDSCAPE_WIDTH = 560;
 
-export type Pane = 'single' | 'list' | 'detail';
+type Pane = 'single' | 'list' | 'detail';
 
 export const PaneContext = createContext<Pane>('single');
 

@@ -5,7 +5,7 @@ import {useReducedMotion} from 'react-native-reanimated';
 
 import {spacing} from '../../config/metrics';
 
-export type RevealView = (view: View) => void;
+type RevealView = (view: View) => void;
 
 /** Scrolls a descendant of the screen's scroll view into the viewport. Null elsewhere. */
 export const RevealViewContext = createContext<RevealView | null>(null);

@@ -9,7 +9,7 @@ import {Typography} from '../content/Typography';
 import {wrappingRowText} from '../content/wrappingRowText';
 import {OpacityPressable} from '../controls/OpacityPressable';
 
-export interface BannerProps {
+interface BannerProps {
   tone: Tone;
   icon: IconName;
   title: string;

@@ -4,6 +4,7 @@ import {View} from 'react-native';
 import {Typography} from '../../components/content/Typography';
 import {getRecordLabel, REFERENCE_FIELDS} from '../../domain/records';
 import {useRecord} from '../../hooks/useRecords';
+import {DELETED_RECORD_LABEL} from '../pickers/RecordPicker';
 import {formatFieldValue} from './fieldText';
 
 interface Props {
@@ -20,7 +21,7 @@ function useValueText(name: string, value: unknown): string {
   if (referencedId === null) {
     return formatFieldValue(name, value) || 'None';
   }
-  return record ? getRecordLabel(record) : 'No longer exists';
+  return record ? getRecordLabel(record) : DELETED_RECORD_LABEL;
 }
 
 /** The text is selectable, so that the user can copy it before giving it up. */

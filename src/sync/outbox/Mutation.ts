@@ -51,7 +51,7 @@ export type Mutation = Operation &
   DeliveryState & {createdAt: string};
 
 /** A mutation that the server checks against, and that raises, the record's version. */
-export type VersionedMutation = Extract<Mutation, {base: RecordBase}>;
+type VersionedMutation = Extract<Mutation, {base: RecordBase}>;
 
 export function createMutation(
   {resource, recordId}: RecordReference,

@@ -16,7 +16,7 @@ const MAX_FAILURE_COUNT = 5;
 // The client has already refreshed the token once when it reports a 401.
 const TEMPORARY_STATUSES = [401, 429];
 
-export type SendOutcome = 'accepted' | 'rejected' | 'retry' | 'paused';
+type SendOutcome = 'accepted' | 'rejected' | 'retry' | 'paused';
 
 function isTemporaryFailure(error: unknown): boolean {
   const hasStatus =

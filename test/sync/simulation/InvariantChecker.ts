@@ -12,7 +12,7 @@ import {TEXT_FIELDS} from './seed';
 const RESOURCES = [...Object.keys(TEXT_FIELDS), 'members'] as Resource[];
 
 /** Every text that a simulated user types is a unique token. */
-export function listTokens(value: unknown): string[] {
+function listTokens(value: unknown): string[] {
   return JSON.stringify(value ?? null).match(/token-\d+/g) ?? [];
 }
 
