@@ -37,6 +37,7 @@ export function RowContent({
   children,
 }: RowContentProps): ReactElement {
   const {fontScale} = useWindowDimensions();
+  const numberOfLines = maxLineCount && Math.ceil(maxLineCount * fontScale);
   return (
     <View style={styles.row}>
       {leading}
@@ -46,7 +47,7 @@ export function RowContent({
           <View style={styles.wrappingRow}>
             <Typography
               variant={titleVariant}
-              numberOfLines={maxLineCount}
+              numberOfLines={numberOfLines}
               style={styles.title}>
               {title}
             </Typography>
@@ -56,7 +57,7 @@ export function RowContent({
             <Typography
               variant="secondary"
               color="onSurfaceVariant"
-              numberOfLines={maxLineCount}>
+              numberOfLines={numberOfLines}>
               {subtitle}
             </Typography>
           ) : null}

@@ -6,6 +6,7 @@ import {spacing} from '../../config/metrics';
 import {CenteredMessage} from '../content/CenteredMessage';
 import type {IconName} from '../content/Icon';
 import {IconCircle} from '../content/IconCircle';
+import {useIsShortWindow} from '../layout/panes';
 
 export interface PromptHeaderProps {
   icon: IconName;
@@ -20,9 +21,11 @@ export function PromptHeader({
   title,
   message,
 }: PromptHeaderProps): ReactElement {
+  // In a short window, the icon would push the prompt's buttons off screen.
+  const hasIcon = !useIsShortWindow();
   return (
     <View style={styles.header}>
-      <IconCircle icon={icon} tone={tone} size={64} />
+      {hasIcon && <IconCircle icon={icon} tone={tone} size={64} />}
       <CenteredMessage title={title} message={message} />
     </View>
   );

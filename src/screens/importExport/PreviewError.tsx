@@ -18,7 +18,7 @@ export function PreviewError({fileName, error, onRetry}: Props): ReactElement {
   if (fileErrorText === null) {
     return (
       <ErrorState
-        title="The file could not be checked"
+        title="Can’t check this file"
         message={describeError(error)}
         onRetry={onRetry}
       />

@@ -12,6 +12,7 @@ import {useRecord} from '../../../hooks/useRecords';
 import {formatDateOnly, formatDateTime} from '../../../utils/dates';
 import {joinDetails} from '../../../utils/joinDetails';
 import {formatMoney} from '../../../utils/money';
+import {SyncMark} from '../../sync/SyncMark';
 import {getAssetIcon} from '../assetIcon';
 import {AssetStatusPill} from '../AssetStatusPill';
 
@@ -38,8 +39,9 @@ export function AssetSummaryCard({asset}: {asset: Asset}): ReactElement {
           typeName,
           [manufacturer, model].join(' ').trim(),
         ])}
-        trailing={!isCompact && statusPill}
-      />
+        trailing={!isCompact && statusPill}>
+        <SyncMark recordId={asset.id} />
+      </RowContent>
       <DetailGrid>
         <DetailField icon="barcode" label="Serial" value={serial} />
         <DetailField
