@@ -6,7 +6,7 @@ import {
   pressInSheet,
   requestAssetDeletion,
 } from '../support/assets';
-import {captureScreen} from '../support/captureScreen';
+import {captureScreen, captureTwoPanes} from '../support/captureScreen';
 import {createPdf} from '../support/files';
 import {test} from '../support/fixtures';
 import {seedInventory, seedLongInventory} from '../support/inventory';
@@ -30,7 +30,7 @@ test('asset list', async ({api, openDevice}) => {
   await page.setViewportSize({width: 1180, height: 820});
   await page.getByText('No asset selected').waitFor();
   await openAsset(page, 'PR-0007');
-  await captureScreen(page, 'assets-two-pane');
+  await captureTwoPanes(page, 'assets-two-pane');
 });
 
 test('asset detail', async ({api, openDevice}) => {

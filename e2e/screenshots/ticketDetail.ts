@@ -2,7 +2,7 @@ import {randomUUID} from 'node:crypto';
 
 import type {Page} from '@playwright/test';
 
-import {captureScreen} from '../support/captureScreen';
+import {captureScreen, captureTwoPanes} from '../support/captureScreen';
 import {test} from '../support/fixtures';
 import {
   addComment,
@@ -81,10 +81,10 @@ test('ticket detail open, closed and beside the list', async ({
   await page.setViewportSize({width: 1180, height: 820});
   await page.getByText('No ticket selected').waitFor();
   await openTicket(page, SWITCH_TICKET_TITLE);
-  await captureScreen(page, 'tickets-two-pane');
+  await captureTwoPanes(page, 'tickets-two-pane');
 
   await device.goOffline();
-  await captureScreen(page, 'tickets-two-pane-offline');
+  await captureTwoPanes(page, 'tickets-two-pane-offline');
 });
 
 test('ticket with long text and a rejected comment', async ({

@@ -61,17 +61,17 @@ export async function emulatePhone(page: Page): Promise<void> {
   );
 }
 
-/**
- * Writes the current screen to `screenshots/<name>.<display>-<colorScheme>.png` in each variant,
- * and fails the test if a control on it has no role or no accessible name.
- */
-export async function captureScreen(page: Page, name: string): Promise<void> {
+async function captureVariants(
+  page: Page,
+  name: string,
+  variants: typeof VARIANTS,
+): Promise<void> {
   const session = await page.context().newCDPSession(page);
   const inaccessibleControls = new Set<string>();
   // A phone has no hover state.
   await page.mouse.move(0, 0);
 
-  for (const variant of selectVariants()) {
+  for (const variant of variants) {
     await emulateDisplay(page, session, variant.display);
     await page.emulateMedia({colorScheme: variant.colorScheme});
     // Animations run in JavaScript, where Playwright can neither observe nor finish them.
@@ -84,7 +84,6 @@ export async function captureScreen(page: Page, name: string): Promise<void> {
     }
   }
 
-  await emulatePhone(page);
   await page.emulateMedia({colorScheme: 'light'});
   expect
     .soft(
@@ -92,4 +91,21 @@ export async function captureScreen(page: Page, name: string): Promise<void> {
       `controls without a role or a name in ${name}`,
     )
     .toEqual([]);
+}
+
+/**
+ * Writes the current screen to `screenshots/<name>.<display>-<colorScheme>.png` in each variant,
+ * and fails the test if a control on it has no role or no accessible name.
+ */
+export async function captureScreen(page: Page, name: string): Promise<void> {
+  await captureVariants(page, name, selectVariants());
+  await emulatePhone(page);
+}
+
+/** Like `captureScreen`, on the tablet only: a smaller window moves the detail pane to its own screen. */
+export async function captureTwoPanes(page: Page, name: string): Promise<void> {
+  const variants = selectVariants().filter(
+    ({display}) => display.name === 'tablet',
+  );
+  await captureVariants(page, name, variants);
 }
