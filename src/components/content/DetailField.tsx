@@ -13,6 +13,8 @@ interface Props {
   value: string | null | undefined;
   /** Shown in a lighter style while there is no `value`. */
   placeholder?: string;
+  /** A line below `value`. */
+  caption?: string;
   onPress?: () => void;
 }
 
@@ -21,6 +23,7 @@ export function DetailField({
   label,
   value,
   placeholder = 'None',
+  caption,
   onPress,
 }: Props): ReactElement {
   const content = (
@@ -42,6 +45,11 @@ export function DetailField({
             {placeholder}
           </Typography>
         )}
+        {caption !== undefined && (
+          <Typography variant="secondary" color="onSurfaceVariant">
+            {caption}
+          </Typography>
+        )}
       </View>
     </>
   );
@@ -56,6 +64,7 @@ export function DetailField({
   return (
     <OpacityPressable
       aria-label={`${label}: ${value}`}
+      accessibilityHint={caption}
       onPress={onPress}
       style={styles.field}>
       {content}

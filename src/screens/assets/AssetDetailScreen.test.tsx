@@ -49,8 +49,8 @@ test('its tickets name the asset with its inventory number', async () => {
   await pressButton(/Paper jam/);
 
   expect(
-    await screen.findByLabelText('Asset: Floor 2 printer (PR-0007)'),
-  ).toBeOnTheScreen();
+    await screen.findByLabelText('Asset: Floor 2 printer'),
+  ).toHaveTextContent(/PR-0007/);
 });
 
 test('starts a ticket with the asset and its site', async () => {

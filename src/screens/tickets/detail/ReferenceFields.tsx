@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 
 import {DetailField} from '../../../components/content/DetailField';
 import {DetailGrid} from '../../../components/content/DetailGrid';
-import {getRecordLabel, type LocalTicket} from '../../../domain/records';
+import type {LocalTicket} from '../../../domain/records';
 import {useRecord} from '../../../hooks/useRecords';
 import {useWorkspaceNavigation} from '../../../navigation/useWorkspaceNavigation';
 import {useTicketCommands} from './useTicketCommands';
@@ -41,7 +41,8 @@ export function ReferenceFields({ticket}: {ticket: LocalTicket}): ReactElement {
       <DetailField
         icon="laptop"
         label={!asset && ticket.deletedAssetLabel ? 'Deleted asset' : 'Asset'}
-        value={asset ? getRecordLabel(asset) : ticket.deletedAssetLabel}
+        value={asset?.name ?? ticket.deletedAssetLabel}
+        caption={asset?.inventoryNo}
         onPress={
           asset &&
           (() => navigation.navigate('AssetDetail', {assetId: asset.id}))
