@@ -232,3 +232,16 @@ describe('discarding', () => {
     expect(device.listServerFiles()).toEqual([]);
   });
 });
+
+test('a compression during which the process ended does not run again at start', async () => {
+  device.services.imageResizer.resizeToJpeg.mockReturnValueOnce(
+    new Promise(() => {}),
+  );
+  await device.takePhoto();
+
+  await device.startApp();
+
+  expect(device.listUploadStates()).toMatchObject([
+    {status: 'failed', failure: 'interrupted'},
+  ]);
+});

@@ -40,7 +40,8 @@ export class UploadRunner {
   start(): void {
     const {store, connectionStore, parents, stopSignal} = this.options;
     for (const {id, state} of store.listUploads()) {
-      if (state.status === 'waiting' || state.status === 'uploading') {
+      // A compression does not resume by itself either, since it may be what ended the process.
+      if (state.status !== 'staged' && state.status !== 'failed') {
         this.failUpload(id, 'interrupted');
       }
     }

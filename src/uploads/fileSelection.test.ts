@@ -69,6 +69,7 @@ describe('images', () => {
     await device.services.fileSystem.deletePath('/temporary');
 
     await device.startApp();
+    await device.retryAll();
 
     expect(device.listServerFiles()).toMatchObject([{state: 'ready'}]);
   });
@@ -82,6 +83,7 @@ describe('images', () => {
     await device.selectFiles('camera');
 
     await device.startApp();
+    await device.retryAll();
 
     expect(device.listServerFiles()).toMatchObject([{state: 'ready'}]);
   });
