@@ -144,6 +144,25 @@ test('undoes Retire', async () => {
   );
 });
 
+test("does not undo Retire over someone else's later change", async () => {
+  const {workspace} = await renderAssetDetail(printer);
+  await chooseMenuItem('Retire');
+  await waitFor(() =>
+    expect(workspace.getRecord('assets', printer.id).status).toBe('retired'),
+  );
+  await act(async () =>
+    workspace.seedRecords({
+      assets: [{...printer, status: 'repair', version: 3}],
+    }),
+  );
+  await screen.findByText('Repair');
+
+  await pressButton('Undo');
+
+  expect(await screen.findByText(/^Not undone/)).toBeOnTheScreen();
+  expect(workspace.getRecord('assets', printer.id).status).toBe('repair');
+});
+
 test('disables Delete offline and gives the reason', async () => {
   const {services} = await renderAssetDetail(printer);
   await act(async () => services.connectivity.setConnected(false));

@@ -17,7 +17,7 @@ export function useQuickEdit<R extends EditableResource>(
   resource: R,
   record: ListedRecord<R>,
 ): QuickEdit<R> {
-  const {editRecord} = useRecordWrites();
+  const {editRecord, undoEdit} = useRecordWrites();
   const showSnackbar = useSnackbar();
   return (fields, message) => {
     const previousFields = filterFields(
@@ -27,7 +27,15 @@ export function useQuickEdit<R extends EditableResource>(
     editRecord(resource, record.id, fields);
     showSnackbar(message, {
       label: 'Undo',
-      onPress: () => editRecord(resource, record.id, previousFields),
+      onPress: () => {
+        if (
+          !undoEdit(resource, record.id, {editedFields: fields, previousFields})
+        ) {
+          showSnackbar(
+            'Not undone, because someone else has changed it since.',
+          );
+        }
+      },
     });
   };
 }

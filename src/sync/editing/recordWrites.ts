@@ -1,5 +1,6 @@
 import {v4 as generateUuid} from 'uuid';
 
+import {getChangedFields, hasFields} from '../../domain/records';
 import type {EditableResource, RecordFields} from '../../domain/records';
 import {createMutation} from '../outbox/Mutation';
 import {appendMutation} from '../outbox/outboxStore';
@@ -18,9 +19,27 @@ export interface RecordWrites {
     recordId: string,
     fields: Partial<RecordFields<R>>,
   ) => void;
+  /** Returns false, and changes nothing, if the record no longer has `editedFields`. */
+  undoEdit: <R extends EditableResource>(
+    resource: R,
+    recordId: string,
+    edit: Record<'editedFields' | 'previousFields', Partial<RecordFields<R>>>,
+  ) => boolean;
 }
 
 export function createRecordWrites(context: SyncContext): RecordWrites {
+  const editRecord: RecordWrites['editRecord'] = (
+    resource,
+    recordId,
+    fields,
+  ) => {
+    const base = getCurrentBase(context, {resource, recordId});
+    appendMutation(
+      context.outbox,
+      createMutation({resource, recordId}, {kind: 'edit', base, fields}),
+    );
+  };
+
   return {
     createRecord(resource, fields) {
       const recordId = generateUuid();
@@ -30,12 +49,14 @@ export function createRecordWrites(context: SyncContext): RecordWrites {
       );
       return recordId;
     },
-    editRecord(resource, recordId, fields) {
-      const base = getCurrentBase(context, {resource, recordId});
-      appendMutation(
-        context.outbox,
-        createMutation({resource, recordId}, {kind: 'edit', base, fields}),
-      );
+    editRecord,
+    undoEdit(resource, recordId, {editedFields, previousFields}) {
+      const record = context.records.getListedRecord(resource, recordId);
+      if (!record || hasFields(getChangedFields(record, editedFields))) {
+        return false;
+      }
+      editRecord(resource, recordId, previousFields);
+      return true;
     },
   };
 }
