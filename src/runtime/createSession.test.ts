@@ -10,31 +10,20 @@ import {
 import {FakeServer} from '../../test/fakeServer/FakeServer';
 import {describeWorkspace} from '../../test/fakeServer/routes/accounts';
 import {createFakeServices} from '../../test/fakeServices/createFakeServices';
-import {startRuntime} from '../../test/startRuntime';
+import {launchRuntime, startRuntime} from '../../test/startRuntime';
 import {deleteMember} from '../api/members';
-import {createRuntime} from './createRuntime';
 
 const ticket = buildTicket({title: 'North ticket'});
-const runtimes = [];
-
-afterEach(() => runtimes.splice(0).forEach(runtime => runtime.stop()));
-
-async function signIn(server, services) {
-  const started = await startRuntime(server, services);
-  runtimes.push(started.runtime);
-  return started;
-}
 
 async function startDevice(user = ownerUser) {
   const server = new FakeServer({tickets: [ticket]});
   const services = createFakeServices(server, user);
-  return {server, services, ...(await signIn(server, services))};
+  return {server, services, ...(await startRuntime(server, services))};
 }
 
-async function restartDevice({runtime, services}) {
+function restartDevice({runtime, services}) {
   runtime.stop();
-  runtimes.push(await createRuntime(services));
-  return runtimes.at(-1);
+  return launchRuntime(services);
 }
 
 async function expireSession({server, workspace}) {
@@ -96,7 +85,7 @@ test('restores a draft for the same user after an expired session', async () => 
   device.workspace.writes.storeTextDraft('comment', ticket.id, 'Cable swapped');
   await expireSession(device);
 
-  const {workspace} = await signIn(device.server, device.services);
+  const {workspace} = await startRuntime(device.server, device.services);
 
   expect(workspace.countUnsentWork().draftCount).toBe(1);
 });
@@ -110,7 +99,7 @@ test('does not give a draft to the next user of the device', async () => {
     tokens: server.database.issueTokens(adminUser),
   });
 
-  const nextSession = await signIn(server, services);
+  const nextSession = await startRuntime(server, services);
 
   expect(nextSession.workspace.countUnsentWork().draftCount).toBe(0);
 });
@@ -120,7 +109,7 @@ test('sends the outbox once the user has signed in again', async () => {
   workspace.writes.addComment(ticket.id, 'Cable swapped');
   await expireSession({server, workspace});
 
-  await signIn(server, services);
+  await startRuntime(server, services);
 
   await waitFor(() =>
     expect(
