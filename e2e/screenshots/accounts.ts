@@ -1,4 +1,9 @@
-import {inviteMember, openHostedLogin, openMoreItem} from '../support/accounts';
+import {
+  createAccount,
+  inviteMember,
+  openHostedLogin,
+  openMoreItem,
+} from '../support/accounts';
 import {UserApi} from '../support/api';
 import {pressInSheet} from '../support/assets';
 import {captureScreen} from '../support/captureScreen';
@@ -39,6 +44,21 @@ test('hosted login', async ({launchDevice, logins}) => {
   await popup.getByRole('link', {name: 'Create an account'}).click();
   await popup.getByRole('heading', {name: 'Create an account'}).waitFor();
   await captureScreen(popup, 'hosted-sign-up');
+});
+
+test('expired session', async ({api, launchDevice, logins}) => {
+  const device = await launchDevice(logins.newUser, 'auth=hosted');
+  const {page} = device;
+  const email = `night.shift.${crypto.randomUUID()}@example.test`;
+  await api.post('/invitations', {email, role: 'admin'});
+  await createAccount(await openHostedLogin(page), email, 'Night Shift');
+  await page.getByRole('button', {name: 'Join Ops'}).waitFor();
+  await page.route('**/token', route =>
+    route.fulfill({status: 400, json: {error: 'invalid_grant'}}),
+  );
+  await device.restart();
+  await page.getByText('Your session has ended.').waitFor();
+  await captureScreen(page, 'sign-in-expired');
 });
 
 test('workspace select', async ({api, launchDevice, logins}) => {
