@@ -36,3 +36,22 @@ test('only the selection of the focused tab stays open', async () => {
   await pressButton('Back');
   expect(screen.getByRole('heading', {name: 'Tickets'})).toBeOnTheScreen();
 });
+
+test('both panes return when the tablet turns back to landscape', async () => {
+  await resizeWindow(820, 1180);
+
+  await resizeWindow(1180, 820);
+
+  expect(screen.getByRole('heading', {name: 'Assets'})).toBeOnTheScreen();
+  expect(screen.getByRole('heading', {name: 'PR-0007'})).toBeOnTheScreen();
+  expect(screen.queryByRole('button', {name: 'Back'})).toBeNull();
+});
+
+test('an editor stays open when the tablet turns back to landscape', async () => {
+  await resizeWindow(820, 1180);
+  await pressButton('Edit');
+
+  await resizeWindow(1180, 820);
+
+  expect(screen.getByRole('heading', {name: 'Edit asset'})).toBeOnTheScreen();
+});
