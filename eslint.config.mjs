@@ -89,9 +89,7 @@ function restrictImports(files, patterns) {
 
 function restrictLayer([layer, forbiddenDirectories]) {
   const layerImports = {
-    // The lookahead admits the components of screens/sync, whose relative path looks the same.
-    regex: `^(\\.\\./)+(?!sync/[A-Z])(${forbiddenDirectories.join('|')})/`,
-    caseSensitive: true,
+    regex: `^(\\.\\./)+(${forbiddenDirectories.join('|')})/`,
     allowTypeImports: true,
     message: `src/${layer} must not import ${forbiddenDirectories.join(', ')}.`,
   };

@@ -19,7 +19,7 @@ import {MembersScreen} from '../screens/members/MembersScreen';
 import {QueryEditorScreen} from '../screens/queries/QueryEditorScreen';
 import {QueryResultsScreen} from '../screens/queries/QueryResultsScreen';
 import {SettingsScreen} from '../screens/settings/SettingsScreen';
-import {PendingChangesScreen} from '../screens/sync/PendingChangesScreen';
+import {PendingChangesScreen} from '../screens/syncStatus/PendingChangesScreen';
 import {TicketDetailScreen} from '../screens/tickets/detail/TicketDetailScreen';
 import {TicketEditorScreen} from '../screens/tickets/editor/TicketEditorScreen';
 import {HomeTabs} from './HomeTabs';

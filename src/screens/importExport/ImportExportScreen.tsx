@@ -5,7 +5,7 @@ import {SectionLabel} from '../../components/content/SectionLabel';
 import {ScreenScaffold} from '../../components/layout/ScreenScaffold';
 import {Notice} from '../../components/states/Notice';
 import {useConnectivity} from '../../hooks/useConnectivity';
-import {SyncBanner} from '../sync/SyncBanner';
+import {SyncBanner} from '../syncStatus/SyncBanner';
 import {ExportRow} from './ExportRow';
 import {ImportCard} from './ImportCard';
 

@@ -9,7 +9,7 @@ import type {MasterRecord} from '../../domain/masterDataSearch';
 import {getRecordName} from '../../domain/records';
 import {useWorkspaceNavigation} from '../../navigation/useWorkspaceNavigation';
 import {formatCount} from '../../utils/plural';
-import {SyncMark} from '../sync/SyncMark';
+import {SyncMark} from '../syncStatus/SyncMark';
 
 interface Props {
   record: MasterRecord;

@@ -16,7 +16,7 @@ import {
 import {getRecordName} from '../../domain/records';
 import {useRefresh} from '../../hooks/useSyncStatus';
 import {CachedContent} from '../records/CachedContent';
-import {SyncBanner} from '../sync/SyncBanner';
+import {SyncBanner} from '../syncStatus/SyncBanner';
 
 const MIN_SEARCHABLE_RECORD_COUNT = 10;
 

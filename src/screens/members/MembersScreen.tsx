@@ -14,7 +14,7 @@ import {useMembers} from '../../hooks/useMembers';
 import {useRefresh, useSyncStatus} from '../../hooks/useSyncStatus';
 import {describeError} from '../../utils/errorText';
 import {formatCount} from '../../utils/plural';
-import {SyncBanner} from '../sync/SyncBanner';
+import {SyncBanner} from '../syncStatus/SyncBanner';
 import {InvitationSection} from './InvitationSection';
 import {InviteSheet} from './InviteSheet';
 import {MemberRow} from './MemberRow';

@@ -8,7 +8,7 @@ import {RowContent} from '../../components/content/RowContent';
 import {IconAction} from '../../components/controls/IconAction';
 import {spacing} from '../../config/metrics';
 import {useWorkspaceNavigation} from '../../navigation/useWorkspaceNavigation';
-import {SyncMark} from '../sync/SyncMark';
+import {SyncMark} from '../syncStatus/SyncMark';
 import {FilterPills} from './FilterPills';
 
 interface Props {

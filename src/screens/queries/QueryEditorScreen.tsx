@@ -14,7 +14,7 @@ import {
 import {useRecordEditor} from '../../hooks/useRecordEditor';
 import type {WorkspaceScreenProps} from '../../navigation/routes';
 import {useEditorExit} from '../records/useEditorExit';
-import {EditorNotices} from '../sync/EditorNotices';
+import {EditorNotices} from '../syncStatus/EditorNotices';
 import {FilterFields} from './FilterFields';
 
 export function QueryEditorScreen({

@@ -12,7 +12,7 @@ import {useRecords} from '../../hooks/useRecords';
 import {useRefresh} from '../../hooks/useSyncStatus';
 import type {HomeTabProps} from '../../navigation/routes';
 import {CachedContent} from '../records/CachedContent';
-import {SyncBanner} from '../sync/SyncBanner';
+import {SyncBanner} from '../syncStatus/SyncBanner';
 import {WorkspaceHeader} from '../workspaces/WorkspaceHeader';
 import {QueryCard} from './QueryCard';
 import {QueryMenu} from './QueryMenu';

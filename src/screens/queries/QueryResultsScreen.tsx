@@ -4,7 +4,7 @@ import {ScreenScaffold} from '../../components/layout/ScreenScaffold';
 import {useRecord} from '../../hooks/useRecords';
 import type {WorkspaceScreenProps} from '../../navigation/routes';
 import {MissingRecordScreen} from '../records/MissingRecordScreen';
-import {SyncBanner} from '../sync/SyncBanner';
+import {SyncBanner} from '../syncStatus/SyncBanner';
 import {ResultList} from './ResultList';
 
 export function QueryResultsScreen({

@@ -10,7 +10,7 @@ import type {
   ScrollLayout,
 } from '../../components/layout/ScrollBody';
 import type {RecordEditor} from '../../hooks/useRecordEditor';
-import {EditorNotices} from '../sync/EditorNotices';
+import {EditorNotices} from '../syncStatus/EditorNotices';
 
 /** The longest label that fits half of the footer on a narrow phone. */
 const MAX_SHORT_LABEL_LENGTH = 12;

@@ -7,7 +7,7 @@ import {ListSkeleton} from '../../components/states/ListSkeleton';
 import type {LocalTicket} from '../../domain/records';
 import {useTicket} from '../../hooks/useTicket';
 import {describeError} from '../../utils/errorText';
-import {SyncBanner} from '../sync/SyncBanner';
+import {SyncBanner} from '../syncStatus/SyncBanner';
 
 interface Props {
   ticketId: string;

@@ -10,7 +10,7 @@ import type {ListedTicket} from '../../domain/ticketKeys';
 import {useUploadSummary} from '../../hooks/useUploads';
 import {formatCount} from '../../utils/plural';
 import {Thumbnail} from '../files/Thumbnail';
-import {SyncMark} from '../sync/SyncMark';
+import {SyncMark} from '../syncStatus/SyncMark';
 import {AssigneeMark} from './AssigneeMark';
 import {PriorityMark} from './PriorityMark';
 import {TicketCaption} from './TicketCaption';

@@ -9,7 +9,7 @@ import {
   WorkspaceRuntimeContext,
 } from '../../hooks/useRuntime';
 import type {AccountStackParams} from '../../navigation/sessionRoutes';
-import {UnsentWorkList} from '../sync/UnsentWorkList';
+import {UnsentWorkList} from '../syncStatus/UnsentWorkList';
 
 /** Shows a removed member's unsent work. The workspace's runtime is never started, so nothing is sent. */
 export function UnsentWorkScreen({

@@ -10,7 +10,7 @@ import {useWorkspaceNavigation} from '../../../navigation/useWorkspaceNavigation
 import {AddFileSheet} from '../../files/AddFileSheet';
 import {FileListCard} from '../../files/FileListCard';
 import {MissingRecordScreen} from '../../records/MissingRecordScreen';
-import {SyncBanner} from '../../sync/SyncBanner';
+import {SyncBanner} from '../../syncStatus/SyncBanner';
 import {AssetLinksCard} from './AssetLinksCard';
 import {AssetMenu} from './AssetMenu';
 import {AssetNotesCard} from './AssetNotesCard';

@@ -12,7 +12,7 @@ import {useRecord} from '../../../hooks/useRecords';
 import {formatDateOnly, formatDateTime} from '../../../utils/dates';
 import {joinDetails} from '../../../utils/joinDetails';
 import {formatMoney} from '../../../utils/money';
-import {SyncMark} from '../../sync/SyncMark';
+import {SyncMark} from '../../syncStatus/SyncMark';
 import {getAssetIcon} from '../assetIcon';
 import {AssetStatusPill} from '../AssetStatusPill';
 

@@ -15,7 +15,7 @@ import {useHasNoRecords} from '../../../hooks/useHasNoRecords';
 import {useRefresh} from '../../../hooks/useSyncStatus';
 import {useWorkspaceNavigation} from '../../../navigation/useWorkspaceNavigation';
 import {CachedContent} from '../../records/CachedContent';
-import {SyncBanner} from '../../sync/SyncBanner';
+import {SyncBanner} from '../../syncStatus/SyncBanner';
 import {WorkspaceHeader} from '../../workspaces/WorkspaceHeader';
 import {AssetFilterSheet} from './AssetFilterSheet';
 import {AssetFilterSummary} from './AssetFilterSummary';

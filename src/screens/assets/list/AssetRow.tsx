@@ -5,7 +5,7 @@ import {IconCircle} from '../../../components/content/IconCircle';
 import {RowCard} from '../../../components/content/RowCard';
 import {useRecord} from '../../../hooks/useRecords';
 import {joinDetails} from '../../../utils/joinDetails';
-import {SyncMark} from '../../sync/SyncMark';
+import {SyncMark} from '../../syncStatus/SyncMark';
 import {getAssetIcon} from '../assetIcon';
 import {AssetStatusPill} from '../AssetStatusPill';
 

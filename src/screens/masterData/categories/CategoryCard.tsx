@@ -7,7 +7,7 @@ import {RowGroup} from '../../../components/content/RowGroup';
 import {useWorkspaceNavigation} from '../../../navigation/useWorkspaceNavigation';
 import {formatCount} from '../../../utils/plural';
 import {getAssetIcon} from '../../assets/assetIcon';
-import {SyncMark} from '../../sync/SyncMark';
+import {SyncMark} from '../../syncStatus/SyncMark';
 
 interface Props {
   category: Category;

@@ -7,7 +7,7 @@ import {RowGroup} from '../../../components/content/RowGroup';
 import {useRecord} from '../../../hooks/useRecords';
 import {useWorkspaceNavigation} from '../../../navigation/useWorkspaceNavigation';
 import {joinDetails} from '../../../utils/joinDetails';
-import {SyncMark} from '../../sync/SyncMark';
+import {SyncMark} from '../../syncStatus/SyncMark';
 import {PriorityMark} from '../../tickets/PriorityMark';
 
 interface Props {

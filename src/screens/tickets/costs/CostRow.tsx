@@ -4,7 +4,7 @@ import type {CostLine} from '../../../api/types';
 import {ListRow} from '../../../components/content/ListRow';
 import {Typography} from '../../../components/content/Typography';
 import {formatAmount, formatMoney, formatQuantity} from '../../../utils/money';
-import {SyncMark} from '../../sync/SyncMark';
+import {SyncMark} from '../../syncStatus/SyncMark';
 
 interface Props {
   cost: CostLine;

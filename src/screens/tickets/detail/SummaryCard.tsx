@@ -7,7 +7,7 @@ import {spacing} from '../../../config/metrics';
 import type {LocalTicket} from '../../../domain/records';
 import {useCurrentTime} from '../../../hooks/useCurrentTime';
 import {formatRelativeTime} from '../../../utils/dates';
-import {SyncMark} from '../../sync/SyncMark';
+import {SyncMark} from '../../syncStatus/SyncMark';
 import {ExpandableText} from '../ExpandableText';
 import {PriorityMark} from '../PriorityMark';
 import {TicketStatusPill} from '../TicketStatusPill';

@@ -8,7 +8,7 @@ import type {LocalTicket} from '../../../domain/records';
 import {useFileSelection} from '../../../hooks/useFileSelection';
 import {useRefresh} from '../../../hooks/useSyncStatus';
 import {AddFileSheet} from '../../files/AddFileSheet';
-import {SyncBanner} from '../../sync/SyncBanner';
+import {SyncBanner} from '../../syncStatus/SyncBanner';
 import {CostSheet} from '../costs/CostSheet';
 import {formatTicketHeading} from '../ticketText';
 import {useScrollToEnd} from '../useScrollToEnd';

@@ -7,7 +7,7 @@ import {useRefresh, useSyncStatus} from '../../../hooks/useSyncStatus';
 import {useTicketList} from '../../../hooks/useTicketList';
 import {useTicketListView} from '../../../hooks/useTicketListView';
 import {useWorkspaceNavigation} from '../../../navigation/useWorkspaceNavigation';
-import {SyncBanner} from '../../sync/SyncBanner';
+import {SyncBanner} from '../../syncStatus/SyncBanner';
 import {OlderTicketsStatus} from '../OlderTicketsStatus';
 import {TicketRow} from '../TicketRow';
 import {QuickFilters} from './QuickFilters';

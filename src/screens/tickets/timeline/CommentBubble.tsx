@@ -8,7 +8,7 @@ import {radii, spacing} from '../../../config/metrics';
 import {useThemeColors} from '../../../config/theme';
 import {useMemberName} from '../../../hooks/useMemberName';
 import {formatTime} from '../../../utils/dates';
-import {SyncMark} from '../../sync/SyncMark';
+import {SyncMark} from '../../syncStatus/SyncMark';
 import {ExpandableText} from '../ExpandableText';
 import {TIMELINE_MARKER_SIZE} from './ActivityRow';
 
