@@ -191,6 +191,10 @@ export default defineConfig(
           selector: 'Literal[value=/^(#[0-9a-f]{3,8}$|rgba?\\()/i]',
           message: 'Define colours in the theme in src/config.',
         },
+        {
+          selector: 'ImportSpecifier[importKind="type"]',
+          message: 'Use a separate `import type` statement.',
+        },
       ],
     },
   },

@@ -1,11 +1,5 @@
-import {
-  buttonTokens,
-  type ColorPair,
-  type ColorToken,
-  darkColors,
-  lightColors,
-  toneTokens,
-} from './colors';
+import {buttonTokens, darkColors, lightColors, toneTokens} from './colors';
+import type {ColorPair, ColorToken} from './colors';
 
 function getLuminance(hexColor: string): number {
   return [0.2126, 0.7152, 0.0722].reduce((sum, weight, index) => {

@@ -3,11 +3,12 @@ import {
   configureFonts,
   MD3DarkTheme,
   MD3LightTheme,
-  type MD3Theme,
   useTheme,
 } from 'react-native-paper';
+import type {MD3Theme} from 'react-native-paper';
 
-import {darkColors, lightColors, type Palette} from './colors';
+import {darkColors, lightColors} from './colors';
+import type {Palette} from './colors';
 import {fontFaces, textStyles} from './typography';
 
 export type DeskroverTheme = MD3Theme & {colors: Palette};

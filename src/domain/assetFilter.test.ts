@@ -1,10 +1,10 @@
 import {buildAsset} from '../../test/factories';
 import {
-  type AssetFilter,
   countAssetCriteria,
   EMPTY_ASSET_FILTER,
   filterAssets,
 } from './assetFilter';
+import type {AssetFilter} from './assetFilter';
 
 const assets = [
   buildAsset({

@@ -1,7 +1,8 @@
 import {differenceInCalendarDays} from 'date-fns/differenceInCalendarDays';
 
 import type {Contract} from '../api/types';
-import {type DateOnly, parseDateOnly} from './dateOnly';
+import {parseDateOnly} from './dateOnly';
+import type {DateOnly} from './dateOnly';
 
 const EXPIRY_WARNING_DAYS = 60;
 

@@ -1,6 +1,7 @@
 import {createIncrementalSort} from './incrementalSort';
 import {memoizeByIdentity} from './memoizeByIdentity';
-import {getRecordName, type ListedRecord} from './records';
+import {getRecordName} from './records';
+import type {ListedRecord} from './records';
 
 const PADDED_NUMBER_LENGTH = 12;
 

@@ -1,7 +1,8 @@
 import {useMemo, useState} from 'react';
 
 import type {Asset} from '../api/types';
-import {type AssetFilter, filterAssets} from '../domain/assetFilter';
+import {filterAssets} from '../domain/assetFilter';
+import type {AssetFilter} from '../domain/assetFilter';
 import {createNameSort} from '../domain/nameSort';
 import type {ListedTicket} from '../domain/ticketKeys';
 import {sortTickets} from '../domain/ticketSort';

@@ -2,7 +2,8 @@ import type {BottomTabNavigationOptions} from '@react-navigation/bottom-tabs';
 import {useWindowDimensions} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
-import {Icon, type IconName} from '../components/content/Icon';
+import {Icon} from '../components/content/Icon';
+import type {IconName} from '../components/content/Icon';
 import {Typography} from '../components/content/Typography';
 import {useIsLandscapePhone} from '../components/layout/panes';
 import {useThemeColors} from '../config/theme';
@@ -12,7 +13,7 @@ import type {HomeTabParams} from './routes';
 const HEIGHT_WITHOUT_LABEL = 40;
 const MAX_LABEL_FONT_SCALE = 1.5;
 
-const tabIcons: Record<
+const TAB_ICONS: Record<
   keyof HomeTabParams,
   {focused: IconName; unfocused: IconName}
 > = {
@@ -69,7 +70,7 @@ export function useTabOptions(): GetTabOptions {
     tabBarLabelPosition: 'below-icon',
     tabBarIcon: ({focused}) => (
       <Icon
-        name={tabIcons[route.name][focused ? 'focused' : 'unfocused']}
+        name={TAB_ICONS[route.name][focused ? 'focused' : 'unfocused']}
         size={24}
         color={focused ? 'primary' : 'onSurfaceVariant'}
       />

@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 
-import {type Tone, toneTokens} from '../../config/colors';
+import {toneTokens} from '../../config/colors';
+import type {Tone} from '../../config/colors';
 import {getInitials} from '../../utils/initials';
 import {ToneCircle} from './ToneCircle';
 import {Typography} from './Typography';

@@ -1,5 +1,6 @@
 import type {ReactElement, ReactNode} from 'react';
-import {type StyleProp, StyleSheet, View, type ViewStyle} from 'react-native';
+import {StyleSheet, View} from 'react-native';
+import type {StyleProp, ViewStyle} from 'react-native';
 import {TouchableRipple} from 'react-native-paper';
 
 import {radii, spacing} from '../../config/metrics';

@@ -1,7 +1,9 @@
 import type {ReactElement} from 'react';
 
-import {type Tone, toneTokens} from '../../config/colors';
-import {Icon, type IconName} from './Icon';
+import {toneTokens} from '../../config/colors';
+import type {Tone} from '../../config/colors';
+import {Icon} from './Icon';
+import type {IconName} from './Icon';
 import {ToneCircle} from './ToneCircle';
 
 interface Props {

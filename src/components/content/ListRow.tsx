@@ -3,7 +3,8 @@ import {StyleSheet, View} from 'react-native';
 import {TouchableRipple} from 'react-native-paper';
 
 import {radii, spacing, TOUCH_TARGET_SIZE} from '../../config/metrics';
-import {RowContent, type RowContentProps} from './RowContent';
+import {RowContent} from './RowContent';
+import type {RowContentProps} from './RowContent';
 
 interface Props extends RowContentProps {
   onPress?: () => void;

@@ -1,7 +1,8 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 
-import {type Tone, toneTokens} from '../../config/colors';
+import {toneTokens} from '../../config/colors';
+import type {Tone} from '../../config/colors';
 import {radii} from '../../config/metrics';
 import {useThemeColors} from '../../config/theme';
 import {Typography} from './Typography';

@@ -3,7 +3,8 @@ import {StyleSheet} from 'react-native';
 
 import {spacing} from '../../config/metrics';
 import {Card} from './Card';
-import {RowContent, type RowContentProps} from './RowContent';
+import {RowContent} from './RowContent';
+import type {RowContentProps} from './RowContent';
 
 interface Props extends RowContentProps {
   onPress?: () => void;

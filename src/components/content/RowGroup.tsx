@@ -1,4 +1,5 @@
-import {Children, type ReactElement, type ReactNode} from 'react';
+import {Children} from 'react';
+import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
 import {Divider} from 'react-native-paper';
 

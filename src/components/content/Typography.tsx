@@ -1,9 +1,11 @@
 import type {ReactElement} from 'react';
-import {StyleSheet, Text, type TextProps} from 'react-native';
+import {StyleSheet, Text} from 'react-native';
+import type {TextProps} from 'react-native';
 
 import type {ColorToken} from '../../config/colors';
 import {useThemeColors} from '../../config/theme';
-import {textStyles, type TextVariant} from '../../config/typography';
+import {textStyles} from '../../config/typography';
+import type {TextVariant} from '../../config/typography';
 
 interface Props extends TextProps {
   variant?: TextVariant;

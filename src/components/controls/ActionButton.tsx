@@ -2,7 +2,8 @@ import type {ReactElement} from 'react';
 import {ActivityIndicator, StyleSheet} from 'react-native';
 import {TouchableRipple} from 'react-native-paper';
 
-import {buttonTokens, type ButtonVariant} from '../../config/colors';
+import {buttonTokens} from '../../config/colors';
+import type {ButtonVariant} from '../../config/colors';
 import {
   opacities,
   radii,

@@ -1,4 +1,5 @@
-import {Children, type ReactElement, type ReactNode} from 'react';
+import {Children} from 'react';
+import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {spacing} from '../../config/metrics';

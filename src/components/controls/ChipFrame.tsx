@@ -3,7 +3,8 @@ import {StyleSheet, View} from 'react-native';
 
 import {radii, spacing} from '../../config/metrics';
 import {useThemeColors} from '../../config/theme';
-import {Icon, type IconName} from '../content/Icon';
+import {Icon} from '../content/Icon';
+import type {IconName} from '../content/Icon';
 import {Typography} from '../content/Typography';
 import {OpacityPressable} from './OpacityPressable';
 

@@ -1,5 +1,6 @@
 import type {ReactElement, ReactNode} from 'react';
-import {type StyleProp, StyleSheet, type ViewStyle} from 'react-native';
+import {StyleSheet} from 'react-native';
+import type {StyleProp, ViewStyle} from 'react-native';
 
 import {radii} from '../../config/metrics';
 import {useThemeColors} from '../../config/theme';

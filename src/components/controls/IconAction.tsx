@@ -2,10 +2,12 @@ import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import {TouchableRipple} from 'react-native-paper';
 
-import {buttonTokens, type ColorToken} from '../../config/colors';
+import {buttonTokens} from '../../config/colors';
+import type {ColorToken} from '../../config/colors';
 import {opacities, radii, TOUCH_TARGET_SIZE} from '../../config/metrics';
 import {useThemeColors} from '../../config/theme';
-import {Icon, type IconName} from '../content/Icon';
+import {Icon} from '../content/Icon';
+import type {IconName} from '../content/Icon';
 
 const ICON_SIZE = 24;
 

@@ -1,7 +1,8 @@
 import type {ReactElement} from 'react';
 
 import {OptionItem} from './OptionItem';
-import {OptionList, type OptionListProps} from './OptionList';
+import {OptionList} from './OptionList';
+import type {OptionListProps} from './OptionList';
 import {toggleValue} from './toggleValue';
 
 interface Props<Value extends string> extends OptionListProps<Value> {

@@ -1,11 +1,6 @@
 import type {ReactElement} from 'react';
-import {
-  Pressable,
-  type PressableProps,
-  type StyleProp,
-  StyleSheet,
-  type ViewStyle,
-} from 'react-native';
+import {Pressable, StyleSheet} from 'react-native';
+import type {PressableProps, StyleProp, ViewStyle} from 'react-native';
 
 import {opacities} from '../../config/metrics';
 

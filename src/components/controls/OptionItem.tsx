@@ -7,13 +7,13 @@ import {useThemeColors} from '../../config/theme';
 import {Icon} from '../content/Icon';
 import {Typography} from '../content/Typography';
 
-const iconsByRole = {
+const ICONS_BY_ROLE = {
   radio: {selected: 'radiobox-marked', unselected: 'radiobox-blank'},
   checkbox: {selected: 'checkbox-marked', unselected: 'checkbox-blank-outline'},
 } as const;
 
 interface Props {
-  role: keyof typeof iconsByRole;
+  role: keyof typeof ICONS_BY_ROLE;
   label: string;
   description?: string;
   isSelected: boolean;
@@ -38,7 +38,7 @@ export function OptionItem({
       style={[styles.item, {borderColor: colors.outlineVariant}]}>
       <>
         <Icon
-          name={iconsByRole[role][isSelected ? 'selected' : 'unselected']}
+          name={ICONS_BY_ROLE[role][isSelected ? 'selected' : 'unselected']}
           size={22}
           color={isSelected ? 'primary' : 'onSurfaceVariant'}
         />

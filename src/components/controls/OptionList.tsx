@@ -1,4 +1,5 @@
-import {type ReactElement, useDeferredValue, useMemo, useState} from 'react';
+import {useDeferredValue, useMemo, useState} from 'react';
+import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {FlatList} from 'react-native-actions-sheet';
 

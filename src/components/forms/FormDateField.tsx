@@ -1,7 +1,9 @@
 import type {ReactElement} from 'react';
 
-import {DateField, type DateFieldProps} from './DateField';
-import {type BoundFieldProps, useFormField} from './useFormField';
+import {DateField} from './DateField';
+import type {DateFieldProps} from './DateField';
+import {useFormField} from './useFormField';
+import type {BoundFieldProps} from './useFormField';
 
 export function FormDateField({
   name,

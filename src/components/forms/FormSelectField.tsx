@@ -1,7 +1,9 @@
 import type {ReactElement} from 'react';
 
-import {SelectField, type SelectFieldProps} from './SelectField';
-import {type BoundFieldProps, useFormField} from './useFormField';
+import {SelectField} from './SelectField';
+import type {SelectFieldProps} from './SelectField';
+import {useFormField} from './useFormField';
+import type {BoundFieldProps} from './useFormField';
 
 export function FormSelectField<Value extends string>({
   name,

@@ -1,7 +1,9 @@
 import type {ReactElement} from 'react';
 
-import {SwitchField, type SwitchFieldProps} from './SwitchField';
-import {type BoundFieldProps, useFormField} from './useFormField';
+import {SwitchField} from './SwitchField';
+import type {SwitchFieldProps} from './SwitchField';
+import {useFormField} from './useFormField';
+import type {BoundFieldProps} from './useFormField';
 
 export function FormSwitchField({
   name,

@@ -1,7 +1,9 @@
 import type {ReactElement} from 'react';
 
-import {TextField, type TextFieldProps} from './TextField';
-import {type BoundFieldProps, useFormField} from './useFormField';
+import {TextField} from './TextField';
+import type {TextFieldProps} from './TextField';
+import {useFormField} from './useFormField';
+import type {BoundFieldProps} from './useFormField';
 
 export function FormTextField({
   name,

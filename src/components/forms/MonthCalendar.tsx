@@ -1,8 +1,10 @@
-import {type ReactElement, useState} from 'react';
+import {useState} from 'react';
+import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Calendar} from 'react-native-paper-dates';
 
-import {type DateOnly, parseDateOnly, toDateOnly} from '../../domain/dateOnly';
+import {parseDateOnly, toDateOnly} from '../../domain/dateOnly';
+import type {DateOnly} from '../../domain/dateOnly';
 import {calendarProps} from './calendarProps';
 
 /** The height of the calendar's header and six weeks. */

@@ -2,11 +2,13 @@ import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {spacing, TOUCH_TARGET_SIZE} from '../../config/metrics';
-import {Icon, type IconName} from '../content/Icon';
+import {Icon} from '../content/Icon';
+import type {IconName} from '../content/Icon';
 import {Typography} from '../content/Typography';
 import {IconAction} from '../controls/IconAction';
 import {OpacityPressable} from '../controls/OpacityPressable';
-import {FieldFrame, type FieldProps} from './FieldFrame';
+import {FieldFrame} from './FieldFrame';
+import type {FieldProps} from './FieldFrame';
 import {useInputBoxStyle} from './useInputBoxStyle';
 
 interface Props extends FieldProps {

@@ -1,10 +1,8 @@
 import type {ReactElement} from 'react';
 
 import {ActionButton} from '../controls/ActionButton';
-import {
-  SingleChoiceList,
-  type SingleChoiceListProps,
-} from '../controls/SingleChoiceList';
+import {SingleChoiceList} from '../controls/SingleChoiceList';
+import type {SingleChoiceListProps} from '../controls/SingleChoiceList';
 import {useSheet} from '../sheets/useSheet';
 import type {FieldProps} from './FieldFrame';
 import {SheetField} from './SheetField';

@@ -1,11 +1,14 @@
-import {type ReactElement, type ReactNode, type Ref, useState} from 'react';
-import {StyleSheet, TextInput, type TextInputProps, View} from 'react-native';
+import {useState} from 'react';
+import type {ReactElement, ReactNode, Ref} from 'react';
+import {StyleSheet, TextInput, View} from 'react-native';
+import type {TextInputProps} from 'react-native';
 import {KeyboardController} from 'react-native-keyboard-controller';
 
 import {spacing, TOUCH_TARGET_SIZE} from '../../config/metrics';
 import {useThemeColors} from '../../config/theme';
 import {inputTextStyle} from '../../config/typography';
-import {FieldFrame, type FieldProps} from './FieldFrame';
+import {FieldFrame} from './FieldFrame';
+import type {FieldProps} from './FieldFrame';
 import {useInputBoxStyle} from './useInputBoxStyle';
 
 export interface TextFieldProps extends FieldProps, TextInputProps {
@@ -13,7 +16,7 @@ export interface TextFieldProps extends FieldProps, TextInputProps {
   ref?: Ref<TextInput>;
 }
 
-const focusNextProps: TextInputProps = {
+const FOCUS_NEXT_PROPS: TextInputProps = {
   returnKeyType: 'next',
   submitBehavior: 'submit',
   onSubmitEditing: () => KeyboardController.setFocusTo('next'),
@@ -44,7 +47,7 @@ export function TextField({
           accessibilityHint={error ?? hint}
           placeholderTextColor={colors.onSurfaceVariant}
           cursorColor={colors.primary}
-          {...(hasOwnReturnKey ? undefined : focusNextProps)}
+          {...(hasOwnReturnKey ? undefined : FOCUS_NEXT_PROPS)}
           {...inputProps}
           onFocus={event => {
             setIsFocused(true);

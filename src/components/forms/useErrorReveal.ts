@@ -1,5 +1,6 @@
 import {FormikContext} from 'formik';
-import {type RefObject, useContext, useEffect, useRef} from 'react';
+import {useContext, useEffect, useRef} from 'react';
+import type {RefObject} from 'react';
 import type {View} from 'react-native';
 
 import {RevealViewContext} from '../layout/useScrollReveal';

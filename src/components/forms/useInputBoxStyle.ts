@@ -1,4 +1,5 @@
-import {type StyleProp, StyleSheet, type ViewStyle} from 'react-native';
+import {StyleSheet} from 'react-native';
+import type {StyleProp, ViewStyle} from 'react-native';
 
 import {radii, spacing, TOUCH_TARGET_SIZE} from '../../config/metrics';
 import {useThemeColors} from '../../config/theme';

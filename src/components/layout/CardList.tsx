@@ -1,13 +1,12 @@
-import {
-  FlashList,
-  type FlashListProps,
-  type FlashListRef,
-} from '@shopify/flash-list';
-import {type ReactElement, useEffect, useRef} from 'react';
+import {FlashList} from '@shopify/flash-list';
+import type {FlashListProps, FlashListRef} from '@shopify/flash-list';
+import {useEffect, useRef} from 'react';
+import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {FAB_SIZE, MAX_CONTENT_WIDTH, spacing} from '../../config/metrics';
-import {type RefreshState, useRefreshControl} from './useRefreshControl';
+import {useRefreshControl} from './useRefreshControl';
+import type {RefreshState} from './useRefreshControl';
 import {useScreenInsets} from './useScreenInsets';
 
 const FAB_CLEARANCE = FAB_SIZE + 2 * spacing.gutter;

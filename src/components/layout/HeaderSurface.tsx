@@ -1,4 +1,5 @@
-import {type ReactElement, type ReactNode, useContext} from 'react';
+import {useContext} from 'react';
+import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {radii, spacing} from '../../config/metrics';

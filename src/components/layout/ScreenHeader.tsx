@@ -1,5 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
-import {type ReactElement, type ReactNode, useContext} from 'react';
+import {useContext} from 'react';
+import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {
@@ -8,11 +9,12 @@ import {
   TOUCH_TARGET_SIZE,
 } from '../../config/metrics';
 import {Typography} from '../content/Typography';
-import {IconAction, type IconActionProps} from '../controls/IconAction';
+import {IconAction} from '../controls/IconAction';
+import type {IconActionProps} from '../controls/IconAction';
 import {HeaderSurface} from './HeaderSurface';
 import {PaneContext} from './panes';
 
-const leadingButtons = {
+const LEADING_BUTTONS = {
   back: {icon: 'arrow-left', label: 'Back'},
   close: {icon: 'close', label: 'Close'},
   none: undefined,
@@ -20,7 +22,7 @@ const leadingButtons = {
 
 export interface ScreenHeaderProps {
   title?: string;
-  leading?: keyof typeof leadingButtons;
+  leading?: keyof typeof LEADING_BUTTONS;
   actions?: readonly IconActionProps[];
   /** Shown below the title, inside the blue area. */
   headerContent?: ReactNode;
@@ -34,7 +36,7 @@ export function ScreenHeader({
 }: ScreenHeaderProps): ReactElement {
   const navigation = useNavigation();
   const isInDetailPane = useContext(PaneContext) === 'detail';
-  const leadingButton = isInDetailPane ? undefined : leadingButtons[leading];
+  const leadingButton = isInDetailPane ? undefined : LEADING_BUTTONS[leading];
   return (
     <HeaderSurface>
       <View style={[styles.row, isInDetailPane && styles.paneRow]}>

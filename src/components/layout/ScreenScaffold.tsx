@@ -1,4 +1,5 @@
-import {type ReactElement, type ReactNode, useContext, useState} from 'react';
+import {useContext, useState} from 'react';
+import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {FAB_SIZE, MAX_CONTENT_WIDTH, spacing} from '../../config/metrics';
@@ -8,12 +9,10 @@ import {SnackbarOutlet} from '../states/SnackbarOutlet';
 import {FloatingAction} from './FloatingAction';
 import {FooterBar} from './FooterBar';
 import {PaneContext} from './panes';
-import {ScreenHeader, type ScreenHeaderProps} from './ScreenHeader';
-import {
-  ScrollBody,
-  type ScrollBodyProps,
-  type ScrollLayout,
-} from './ScrollBody';
+import {ScreenHeader} from './ScreenHeader';
+import type {ScreenHeaderProps} from './ScreenHeader';
+import {ScrollBody} from './ScrollBody';
+import type {ScrollBodyProps, ScrollLayout} from './ScrollBody';
 import {useScreenInsets} from './useScreenInsets';
 
 interface ScreenScaffoldProps

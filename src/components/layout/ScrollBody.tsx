@@ -1,13 +1,13 @@
-import {type ReactElement, type ReactNode, type RefObject, useRef} from 'react';
+import {useRef} from 'react';
+import type {ReactElement, ReactNode, RefObject} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {
-  KeyboardAwareScrollView,
-  type KeyboardAwareScrollViewRef,
-} from 'react-native-keyboard-controller';
+import {KeyboardAwareScrollView} from 'react-native-keyboard-controller';
+import type {KeyboardAwareScrollViewRef} from 'react-native-keyboard-controller';
 
 import {MAX_CONTENT_WIDTH, spacing} from '../../config/metrics';
 import {useIsShortWindow} from './panes';
-import {type RefreshState, useRefreshControl} from './useRefreshControl';
+import {useRefreshControl} from './useRefreshControl';
+import type {RefreshState} from './useRefreshControl';
 import {RevealViewContext, useScrollReveal} from './useScrollReveal';
 
 /** Leaves room for the error line below the focused field. */

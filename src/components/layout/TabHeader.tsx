@@ -5,12 +5,11 @@ import {spacing} from '../../config/metrics';
 import {Avatar} from '../content/Avatar';
 import {Icon} from '../content/Icon';
 import {Typography} from '../content/Typography';
-import {
-  ListFilterButton,
-  type ListFilterButtonProps,
-} from '../controls/ListFilterButton';
+import {ListFilterButton} from '../controls/ListFilterButton';
+import type {ListFilterButtonProps} from '../controls/ListFilterButton';
 import {OpacityPressable} from '../controls/OpacityPressable';
-import {SearchField, type SearchFieldProps} from '../controls/SearchField';
+import {SearchField} from '../controls/SearchField';
+import type {SearchFieldProps} from '../controls/SearchField';
 import {HeaderSurface} from './HeaderSurface';
 import {useIsLandscapePhone} from './panes';
 

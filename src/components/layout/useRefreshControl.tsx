@@ -1,5 +1,6 @@
 import type {ReactElement} from 'react';
-import {RefreshControl, type RefreshControlProps} from 'react-native';
+import {RefreshControl} from 'react-native';
+import type {RefreshControlProps} from 'react-native';
 
 import {useThemeColors} from '../../config/theme';
 

@@ -1,4 +1,5 @@
-import {createContext, type RefObject, useCallback, useRef} from 'react';
+import {createContext, useCallback, useRef} from 'react';
+import type {RefObject} from 'react';
 import type {ScrollView, ScrollViewProps, View} from 'react-native';
 import {KeyboardController} from 'react-native-keyboard-controller';
 import {useReducedMotion} from 'react-native-reanimated';

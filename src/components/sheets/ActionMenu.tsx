@@ -8,7 +8,8 @@ import {RowContent} from '../content/RowContent';
 import type {Action} from '../controls/Action';
 import {ActionButton} from '../controls/ActionButton';
 import {OpacityPressable} from '../controls/OpacityPressable';
-import {BottomSheet, type SheetProps} from './BottomSheet';
+import {BottomSheet} from './BottomSheet';
+import type {SheetProps} from './BottomSheet';
 import {useCloseThen} from './useCloseThen';
 
 export interface MenuItem extends Action {

@@ -1,4 +1,5 @@
-import {type ReactElement, type ReactNode, useEffect, useState} from 'react';
+import {useEffect, useState} from 'react';
+import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import ActionSheet from 'react-native-actions-sheet';
 
@@ -10,7 +11,8 @@ import {RevealViewContext} from '../layout/useScrollReveal';
 import {SheetHeading} from './SheetHeading';
 import {SheetLayout} from './SheetLayout';
 import {sheetStyles} from './sheetStyles';
-import {type SheetProps, useSheetPresence} from './useSheetPresence';
+import {useSheetPresence} from './useSheetPresence';
+import type {SheetProps} from './useSheetPresence';
 
 export type {SheetProps};
 

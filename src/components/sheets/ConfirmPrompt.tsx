@@ -3,8 +3,10 @@ import type {ReactElement, ReactNode} from 'react';
 import type {Action} from '../controls/Action';
 import {ActionButton} from '../controls/ActionButton';
 import {ButtonRow} from '../controls/ButtonRow';
-import {BottomSheet, type SheetProps} from './BottomSheet';
-import {PromptHeader, type PromptHeaderProps} from './PromptHeader';
+import {BottomSheet} from './BottomSheet';
+import type {SheetProps} from './BottomSheet';
+import {PromptHeader} from './PromptHeader';
+import type {PromptHeaderProps} from './PromptHeader';
 import {useCloseThen} from './useCloseThen';
 
 export interface ConfirmPromptProps extends SheetProps, PromptHeaderProps {

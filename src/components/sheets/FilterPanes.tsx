@@ -1,4 +1,5 @@
-import {type ReactElement, type ReactNode, useState} from 'react';
+import {useState} from 'react';
+import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {ScrollView} from 'react-native-actions-sheet';
 

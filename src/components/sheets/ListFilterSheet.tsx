@@ -1,10 +1,13 @@
-import {type ReactElement, useState} from 'react';
+import {useState} from 'react';
+import type {ReactElement} from 'react';
 
 import {ActionButton} from '../controls/ActionButton';
 import {ButtonRow} from '../controls/ButtonRow';
 import {useIsLandscapePhone} from '../layout/panes';
-import {BottomSheet, type SheetProps} from './BottomSheet';
-import {FilterPanes, type FilterSection} from './FilterPanes';
+import {BottomSheet} from './BottomSheet';
+import type {SheetProps} from './BottomSheet';
+import {FilterPanes} from './FilterPanes';
+import type {FilterSection} from './FilterPanes';
 import {useCloseThen} from './useCloseThen';
 
 export type {FilterSection};

@@ -1,10 +1,5 @@
-import {
-  type RefObject,
-  useEffect,
-  useEffectEvent,
-  useRef,
-  useState,
-} from 'react';
+import {useEffect, useEffectEvent, useRef, useState} from 'react';
+import type {RefObject} from 'react';
 import {Keyboard} from 'react-native';
 import type {ActionSheetRef} from 'react-native-actions-sheet';
 

@@ -1,10 +1,12 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 
-import {type Tone, toneTokens} from '../../config/colors';
+import {toneTokens} from '../../config/colors';
+import type {Tone} from '../../config/colors';
 import {radii, spacing} from '../../config/metrics';
 import {useThemeColors} from '../../config/theme';
-import {Icon, type IconName} from '../content/Icon';
+import {Icon} from '../content/Icon';
+import type {IconName} from '../content/Icon';
 import {Typography} from '../content/Typography';
 import {wrappingRowText} from '../content/wrappingRowText';
 import {OpacityPressable} from '../controls/OpacityPressable';

@@ -1,4 +1,5 @@
-import {type ReactElement, useEffect} from 'react';
+import {useEffect} from 'react';
+import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import Animated, {
   useAnimatedStyle,
@@ -8,7 +9,8 @@ import Animated, {
 } from 'react-native-reanimated';
 
 import {spacing} from '../../config/metrics';
-import {RowSkeleton, type SkeletonVariant} from './RowSkeleton';
+import {RowSkeleton} from './RowSkeleton';
+import type {SkeletonVariant} from './RowSkeleton';
 
 const PULSE_DURATION_MS = 900;
 

@@ -1,5 +1,6 @@
 import type {ReactElement} from 'react';
-import {type DimensionValue, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
+import type {DimensionValue} from 'react-native';
 
 import {spacing} from '../../config/metrics';
 import {Card} from '../content/Card';

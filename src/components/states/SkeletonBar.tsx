@@ -1,5 +1,6 @@
 import type {ReactElement} from 'react';
-import {type DimensionValue, View} from 'react-native';
+import {View} from 'react-native';
+import type {DimensionValue} from 'react-native';
 
 import {radii} from '../../config/metrics';
 import {useThemeColors} from '../../config/theme';

@@ -1,5 +1,6 @@
 import {useIsFocused} from '@react-navigation/native';
-import {type ReactElement, useContext} from 'react';
+import {useContext} from 'react';
+import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {KeyboardStickyView} from 'react-native-keyboard-controller';
 

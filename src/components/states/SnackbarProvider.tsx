@@ -1,18 +1,9 @@
-import {
-  type ReactElement,
-  type ReactNode,
-  useCallback,
-  useEffect,
-  useState,
-} from 'react';
+import {useCallback, useEffect, useState} from 'react';
+import type {ReactElement, ReactNode} from 'react';
 import {AccessibilityInfo} from 'react-native';
 
-import {
-  type ActiveSnackbar,
-  ActiveSnackbarContext,
-  type ShowSnackbar,
-  ShowSnackbarContext,
-} from './useSnackbar';
+import {ActiveSnackbarContext, ShowSnackbarContext} from './useSnackbar';
+import type {ActiveSnackbar, ShowSnackbar} from './useSnackbar';
 
 const DURATION_MS = 4000;
 const DURATION_WITH_ACTION_MS = 10_000;

@@ -1,4 +1,5 @@
-import {type ReactElement, useRef} from 'react';
+import {useRef} from 'react';
+import type {ReactElement} from 'react';
 import type {TextInput} from 'react-native';
 
 import {useDoubleTapGuard} from '../../components/controls/useDoubleTapGuard';

@@ -1,9 +1,11 @@
-import {type ReactElement, useCallback, useState} from 'react';
+import {useCallback, useState} from 'react';
+import type {ReactElement} from 'react';
 
 import {useIsTwoPane} from '../../components/layout/panes';
 import {TwoPaneLayout} from '../../components/layout/TwoPaneLayout';
 import {EmptyState} from '../../components/states/EmptyState';
-import {type AssetFilter, EMPTY_ASSET_FILTER} from '../../domain/assetFilter';
+import {EMPTY_ASSET_FILTER} from '../../domain/assetFilter';
+import type {AssetFilter} from '../../domain/assetFilter';
 import {useHasNoRecords} from '../../hooks/useHasNoRecords';
 import type {HomeTabProps} from '../../navigation/routes';
 import {useSinglePaneDetail} from '../../navigation/useSinglePaneDetail';

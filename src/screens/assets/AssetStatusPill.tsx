@@ -5,7 +5,7 @@ import {Pill} from '../../components/content/Pill';
 import type {Tone} from '../../config/colors';
 import {ASSET_STATUS_LABELS} from '../../domain/assetStatus';
 
-const tonesByStatus: Record<AssetStatus, Tone> = {
+const TONES_BY_STATUS: Record<AssetStatus, Tone> = {
   in_stock: 'primary',
   in_use: 'success',
   repair: 'warning',
@@ -14,6 +14,6 @@ const tonesByStatus: Record<AssetStatus, Tone> = {
 
 export function AssetStatusPill({status}: {status: AssetStatus}): ReactElement {
   return (
-    <Pill label={ASSET_STATUS_LABELS[status]} tone={tonesByStatus[status]} />
+    <Pill label={ASSET_STATUS_LABELS[status]} tone={TONES_BY_STATUS[status]} />
   );
 }

@@ -1,7 +1,7 @@
 import type {IconName} from '../../components/content/Icon';
 
 /** The first match wins, so "Headphones" precedes "Phone". */
-const iconsByPattern: [RegExp, IconName][] = [
+const ICONS_BY_PATTERN: [RegExp, IconName][] = [
   [/laptop|book/i, 'laptop'],
   [/server|storage|\bnas\b/i, 'server-outline'],
   [/print|plotter|copier/i, 'printer-outline'],
@@ -21,6 +21,7 @@ const iconsByPattern: [RegExp, IconName][] = [
 /** Asset types are free text, so the icon follows the words in the type's name. */
 export function getAssetIcon(typeName = ''): IconName {
   return (
-    iconsByPattern.find(([pattern]) => pattern.test(typeName))?.[1] ?? 'devices'
+    ICONS_BY_PATTERN.find(([pattern]) => pattern.test(typeName))?.[1] ??
+    'devices'
   );
 }

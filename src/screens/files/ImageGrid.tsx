@@ -1,4 +1,5 @@
-import {type ReactElement, useState} from 'react';
+import {useState} from 'react';
+import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {spacing} from '../../config/metrics';

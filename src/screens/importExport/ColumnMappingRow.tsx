@@ -2,7 +2,8 @@ import type {ReactElement} from 'react';
 
 import type {Schemas} from '../../api/types';
 import {ListRow} from '../../components/content/ListRow';
-import {Pill, type PillProps} from '../../components/content/Pill';
+import {Pill} from '../../components/content/Pill';
+import type {PillProps} from '../../components/content/Pill';
 import type {ImportField} from '../../domain/assetImport';
 import {IMPORT_FIELD_LABELS} from '../../utils/importText';
 

@@ -1,16 +1,17 @@
 import {useFormikContext} from 'formik';
-import {type ReactElement, useState} from 'react';
+import {useState} from 'react';
+import type {ReactElement} from 'react';
 
 import {RowGroup} from '../../components/content/RowGroup';
 import {SectionLabel} from '../../components/content/SectionLabel';
 import {SingleChoiceList} from '../../components/controls/SingleChoiceList';
 import {BottomSheet} from '../../components/sheets/BottomSheet';
 import {useSheet} from '../../components/sheets/useSheet';
-import {
-  applyMapping,
-  type ColumnMapping,
-  type ImportChoices,
-  type ImportResult,
+import {applyMapping} from '../../domain/assetImport';
+import type {
+  ColumnMapping,
+  ImportChoices,
+  ImportResult,
 } from '../../domain/assetImport';
 import {IMPORT_FIELD_LABELS} from '../../utils/importText';
 import {ColumnMappingRow} from './ColumnMappingRow';

@@ -2,7 +2,8 @@ import type {ReactElement} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 
 import {Typography} from '../../components/content/Typography';
-import {type Tone, toneTokens} from '../../config/colors';
+import {toneTokens} from '../../config/colors';
+import type {Tone} from '../../config/colors';
 import {radii, spacing} from '../../config/metrics';
 import {useThemeColors} from '../../config/theme';
 

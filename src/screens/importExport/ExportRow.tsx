@@ -1,11 +1,13 @@
 import type {ReactElement} from 'react';
 import {ActivityIndicator} from 'react-native';
 
-import {Icon, type IconName} from '../../components/content/Icon';
+import {Icon} from '../../components/content/Icon';
+import type {IconName} from '../../components/content/Icon';
 import {IconCircle} from '../../components/content/IconCircle';
 import {ListRow} from '../../components/content/ListRow';
 import {useThemeColors} from '../../config/theme';
-import {type ExportedResource, useCsvExport} from '../../hooks/useCsvExport';
+import {useCsvExport} from '../../hooks/useCsvExport';
+import type {ExportedResource} from '../../hooks/useCsvExport';
 
 interface Props {
   resource: ExportedResource;

@@ -1,7 +1,8 @@
 import type {ReactElement} from 'react';
 
 import {EmptyState} from '../../components/states/EmptyState';
-import {countChangedRows, type ImportResult} from '../../domain/assetImport';
+import {countChangedRows} from '../../domain/assetImport';
+import type {ImportResult} from '../../domain/assetImport';
 import {useWorkspaceNavigation} from '../../navigation/useWorkspaceNavigation';
 import {describeImportResult} from '../../utils/importText';
 import {formatCount} from '../../utils/plural';

@@ -4,11 +4,8 @@ import {Card} from '../../components/content/Card';
 import {IconCircle} from '../../components/content/IconCircle';
 import {ListRow} from '../../components/content/ListRow';
 import {Notice} from '../../components/states/Notice';
-import {
-  countRows,
-  type ImportReadiness,
-  type ImportResult,
-} from '../../domain/assetImport';
+import {countRows} from '../../domain/assetImport';
+import type {ImportReadiness, ImportResult} from '../../domain/assetImport';
 import {joinDetails} from '../../utils/joinDetails';
 import {formatCount} from '../../utils/plural';
 import {RowCounts} from './RowCounts';

@@ -1,4 +1,5 @@
-import {type ComponentType, type ReactElement, useMemo, useState} from 'react';
+import {useMemo, useState} from 'react';
+import type {ComponentType, ReactElement} from 'react';
 
 import type {IconName} from '../../components/content/Icon';
 import {IconAction} from '../../components/controls/IconAction';
@@ -9,10 +10,8 @@ import type {SheetProps} from '../../components/sheets/BottomSheet';
 import {useSheet} from '../../components/sheets/useSheet';
 import {EmptyState} from '../../components/states/EmptyState';
 import {NoResultsState} from '../../components/states/NoResultsState';
-import {
-  type MasterRecord,
-  searchMasterData,
-} from '../../domain/masterDataSearch';
+import {searchMasterData} from '../../domain/masterDataSearch';
+import type {MasterRecord} from '../../domain/masterDataSearch';
 import {getRecordName} from '../../domain/records';
 import {useRefresh} from '../../hooks/useSyncStatus';
 import {CachedContent} from '../records/CachedContent';

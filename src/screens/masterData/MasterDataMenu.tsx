@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 
-import {ActionMenu, type MenuItem} from '../../components/sheets/ActionMenu';
+import {ActionMenu} from '../../components/sheets/ActionMenu';
+import type {MenuItem} from '../../components/sheets/ActionMenu';
 import {ConfirmPrompt} from '../../components/sheets/ConfirmPrompt';
 import {useSheet} from '../../components/sheets/useSheet';
 import type {MasterRecord, MasterResource} from '../../domain/masterDataSearch';

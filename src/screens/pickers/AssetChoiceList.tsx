@@ -1,9 +1,7 @@
 import type {ReactElement} from 'react';
 
-import {
-  SingleChoiceList,
-  type SingleChoiceListProps,
-} from '../../components/controls/SingleChoiceList';
+import {SingleChoiceList} from '../../components/controls/SingleChoiceList';
+import type {SingleChoiceListProps} from '../../components/controls/SingleChoiceList';
 import {useAssetOptions} from './recordOptions';
 
 /** Separate from AssetPicker, so that the inventory is sorted only when the sheet opens. */

@@ -7,7 +7,8 @@ import {useSheet} from '../../components/sheets/useSheet';
 import {useAssetLookup} from '../../hooks/useAssets';
 import {useRecord} from '../../hooks/useRecords';
 import {AssetChoiceList} from './AssetChoiceList';
-import {DELETED_RECORD_LABEL, type PickerProps} from './RecordPicker';
+import {DELETED_RECORD_LABEL} from './RecordPicker';
+import type {PickerProps} from './RecordPicker';
 
 interface Props extends PickerProps {
   /** Called after the field was set to an asset, but not after it was cleared. */

@@ -1,7 +1,8 @@
 import type {ReactElement} from 'react';
 
 import {useMemberOptions} from './recordOptions';
-import {type PickerProps, RecordPicker} from './RecordPicker';
+import {RecordPicker} from './RecordPicker';
+import type {PickerProps} from './RecordPicker';
 
 export function AssigneePicker({
   label = 'Assignee',

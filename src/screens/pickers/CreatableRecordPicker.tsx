@@ -1,4 +1,5 @@
-import {FormikProvider, type FormikValues, useFormik} from 'formik';
+import {FormikProvider, useFormik} from 'formik';
+import type {FormikValues} from 'formik';
 import type {ReactElement, ReactNode} from 'react';
 import type {z} from 'zod';
 
@@ -10,7 +11,8 @@ import type {EditableResource, RecordFields} from '../../domain/records';
 import {validateForm} from '../../domain/validation';
 import {useRecordWrites} from '../../hooks/useRecordWrites';
 import type {RecordOption} from './recordOptions';
-import {type CreatablePickerProps, RecordPicker} from './RecordPicker';
+import {RecordPicker} from './RecordPicker';
+import type {CreatablePickerProps} from './RecordPicker';
 
 interface CreateForm<R extends EditableResource, Values> {
   title: string;

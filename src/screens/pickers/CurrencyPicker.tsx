@@ -5,7 +5,7 @@ import {SelectField} from '../../components/forms/SelectField';
 import {useFormField} from '../../components/forms/useFormField';
 import {CURRENCY_CODES} from '../../domain/currencies';
 
-const currencyOptions = CURRENCY_CODES.map(code => ({
+const CURRENCY_OPTIONS = CURRENCY_CODES.map(code => ({
   value: code,
   label: code,
 }));
@@ -25,7 +25,7 @@ export function CurrencyPicker({
       {...binding}
       label={label}
       hint={hint}
-      options={currencyOptions}
+      options={CURRENCY_OPTIONS}
       unlistedValueLabel={binding.value ?? undefined}
     />
   );

@@ -1,9 +1,7 @@
 import type {ReactElement} from 'react';
 
-import {
-  SelectField,
-  type SelectFieldProps,
-} from '../../components/forms/SelectField';
+import {SelectField} from '../../components/forms/SelectField';
+import type {SelectFieldProps} from '../../components/forms/SelectField';
 import {useFormField} from '../../components/forms/useFormField';
 import type {RecordOption} from './recordOptions';
 

@@ -2,12 +2,11 @@ import type {MenuItem} from '../../components/sheets/ActionMenu';
 import type {ConfirmPromptProps} from '../../components/sheets/ConfirmPrompt';
 import {useSheet} from '../../components/sheets/useSheet';
 import {useSnackbar} from '../../components/states/useSnackbar';
-import {getRecordLabel, type ListedRecord} from '../../domain/records';
+import {getRecordLabel} from '../../domain/records';
+import type {ListedRecord} from '../../domain/records';
 import type {ListedTicket} from '../../domain/ticketKeys';
-import {
-  type DeletableResource,
-  useRecordDeletion,
-} from '../../hooks/useRecordDeletion';
+import {useRecordDeletion} from '../../hooks/useRecordDeletion';
+import type {DeletableResource} from '../../hooks/useRecordDeletion';
 
 interface Options {
   resource: DeletableResource;

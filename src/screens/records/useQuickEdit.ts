@@ -1,9 +1,9 @@
 import {useSnackbar} from '../../components/states/useSnackbar';
-import {
-  type EditableResource,
-  filterFields,
-  type ListedRecord,
-  type RecordFields,
+import {filterFields} from '../../domain/records';
+import type {
+  EditableResource,
+  ListedRecord,
+  RecordFields,
 } from '../../domain/records';
 import {useRecordWrites} from '../../hooks/useRecordWrites';
 

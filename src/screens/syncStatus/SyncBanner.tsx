@@ -1,4 +1,5 @@
-import {type ReactElement, useContext} from 'react';
+import {useContext} from 'react';
+import type {ReactElement} from 'react';
 
 import {PaneContext} from '../../components/layout/panes';
 import {Banner} from '../../components/states/Banner';

@@ -1,10 +1,8 @@
 import type {ReactElement} from 'react';
 
 import type {Priority} from '../../api/types';
-import {
-  IconLabel,
-  type IconLabelProps,
-} from '../../components/content/IconLabel';
+import {IconLabel} from '../../components/content/IconLabel';
+import type {IconLabelProps} from '../../components/content/IconLabel';
 import {PRIORITY_LABELS} from '../../domain/ticketPriority';
 
 const PRIORITY_STYLES: Record<Priority, Omit<IconLabelProps, 'label'>> = {

@@ -1,6 +1,7 @@
 import {v4 as generateUuid} from 'uuid';
 
-import {type EditableRecord, REFERENCE_FIELDS} from '../../domain/records';
+import {REFERENCE_FIELDS} from '../../domain/records';
+import type {EditableRecord} from '../../domain/records';
 import {removeDrafts} from '../../stores/draftStore';
 import {listDependents} from '../outbox/dependencies';
 import {

@@ -1,7 +1,9 @@
-import {type ReactElement, useState} from 'react';
+import {useState} from 'react';
+import type {ReactElement} from 'react';
 
 import type {Asset} from '../../../api/types';
-import {ActionMenu, type MenuItem} from '../../../components/sheets/ActionMenu';
+import {ActionMenu} from '../../../components/sheets/ActionMenu';
+import type {MenuItem} from '../../../components/sheets/ActionMenu';
 import type {SheetProps} from '../../../components/sheets/BottomSheet';
 import {ConfirmPrompt} from '../../../components/sheets/ConfirmPrompt';
 import {useSheet} from '../../../components/sheets/useSheet';

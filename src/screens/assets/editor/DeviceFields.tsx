@@ -9,7 +9,7 @@ import {FormTextField} from '../../../components/forms/FormTextField';
 import {ASSET_STATUS_LABELS} from '../../../domain/assetStatus';
 import {CategoryPicker} from '../../pickers/CategoryPicker';
 
-const statusOptions = createOptions(ASSET_STATUS_LABELS);
+const STATUS_OPTIONS = createOptions(ASSET_STATUS_LABELS);
 
 export function DeviceFields({
   inventoryNoRef,
@@ -34,7 +34,11 @@ export function DeviceFields({
           emptyLabel="None"
           canCreate
         />
-        <FormSelectField name="status" label="Status" options={statusOptions} />
+        <FormSelectField
+          name="status"
+          label="Status"
+          options={STATUS_OPTIONS}
+        />
       </FieldRow>
       <FieldRow>
         <FormTextField

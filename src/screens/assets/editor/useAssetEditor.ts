@@ -2,15 +2,13 @@ import {useIsTwoPane} from '../../../components/layout/panes';
 import {useSnackbar} from '../../../components/states/useSnackbar';
 import {
   assetFormSchema,
-  type AssetFormValues,
   getAssetFormValues,
   isInventoryNoUsed,
 } from '../../../domain/assetForm';
+import type {AssetFormValues} from '../../../domain/assetForm';
 import type {FieldMessages} from '../../../domain/validation';
-import {
-  type RecordEditor,
-  useRecordEditor,
-} from '../../../hooks/useRecordEditor';
+import {useRecordEditor} from '../../../hooks/useRecordEditor';
+import type {RecordEditor} from '../../../hooks/useRecordEditor';
 import {useRecords} from '../../../hooks/useRecords';
 import {useWorkspaceNavigation} from '../../../navigation/useWorkspaceNavigation';
 import {describeErrorCode} from '../../../utils/errorText';

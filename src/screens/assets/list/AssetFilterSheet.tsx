@@ -4,14 +4,10 @@ import {MultiChoiceList} from '../../../components/controls/MultiChoiceList';
 import {createOptions} from '../../../components/controls/Option';
 import type {SheetProps} from '../../../components/sheets/BottomSheet';
 import {createChoiceSection} from '../../../components/sheets/createChoiceSection';
-import {
-  type FilterSection,
-  ListFilterSheet,
-} from '../../../components/sheets/ListFilterSheet';
-import {
-  type AssetFilter,
-  EMPTY_ASSET_FILTER,
-} from '../../../domain/assetFilter';
+import {ListFilterSheet} from '../../../components/sheets/ListFilterSheet';
+import type {FilterSection} from '../../../components/sheets/ListFilterSheet';
+import {EMPTY_ASSET_FILTER} from '../../../domain/assetFilter';
+import type {AssetFilter} from '../../../domain/assetFilter';
 import {ASSET_STATUS_LABELS} from '../../../domain/assetStatus';
 import {
   useCategoryOptions,
@@ -19,14 +15,14 @@ import {
   useSiteOptions,
 } from '../../pickers/recordOptions';
 
-const statusOptions = createOptions(ASSET_STATUS_LABELS);
+const STATUS_OPTIONS = createOptions(ASSET_STATUS_LABELS);
 
-const statusSection: FilterSection<AssetFilter> = {
+const STATUS_SECTION: FilterSection<AssetFilter> = {
   title: 'Status',
   isActive: draft => draft.statuses.length > 0,
   renderPane: (draft, updateDraft) => (
     <MultiChoiceList
-      options={statusOptions}
+      options={STATUS_OPTIONS}
       values={draft.statuses}
       onChange={statuses => updateDraft({statuses})}
     />
@@ -45,7 +41,7 @@ export function AssetFilterSheet(props: Props): ReactElement {
   const sections: FilterSection<AssetFilter>[] = [
     createChoiceSection('Site', 'siteId', siteOptions),
     createChoiceSection('Contract', 'contractId', contractOptions),
-    statusSection,
+    STATUS_SECTION,
     createChoiceSection('Type', 'typeCategoryId', typeOptions),
   ];
   return (

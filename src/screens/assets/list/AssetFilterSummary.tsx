@@ -10,7 +10,7 @@ import {ASSET_STATUS_LABELS} from '../../../domain/assetStatus';
 import {formatCount} from '../../../utils/plural';
 import {ReferenceFilterChip} from './ReferenceFilterChip';
 
-const referenceCriteria = [
+const REFERENCE_CRITERIA = [
   {field: 'siteId', label: 'Site', resource: 'sites'},
   {field: 'contractId', label: 'Contract', resource: 'contracts'},
   {field: 'typeCategoryId', label: 'Type', resource: 'categories'},
@@ -29,7 +29,7 @@ export function AssetFilterSummary({
 }: Props): ReactElement {
   return (
     <ChipRow>
-      {referenceCriteria.map(({field, label, resource}) => (
+      {REFERENCE_CRITERIA.map(({field, label, resource}) => (
         <ReferenceFilterChip
           key={field}
           label={label}

@@ -6,10 +6,10 @@ import {useSheet} from '../../../components/sheets/useSheet';
 import {EmptyState} from '../../../components/states/EmptyState';
 import {NoResultsState} from '../../../components/states/NoResultsState';
 import {
-  type AssetFilter,
   countAssetCriteria,
   EMPTY_ASSET_FILTER,
 } from '../../../domain/assetFilter';
+import type {AssetFilter} from '../../../domain/assetFilter';
 import {useAssetMatches} from '../../../hooks/useAssets';
 import {useHasNoRecords} from '../../../hooks/useHasNoRecords';
 import {useRefresh} from '../../../hooks/useSyncStatus';

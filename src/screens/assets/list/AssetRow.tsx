@@ -1,4 +1,5 @@
-import {memo, type ReactElement} from 'react';
+import {memo} from 'react';
+import type {ReactElement} from 'react';
 
 import type {Asset} from '../../../api/types';
 import {IconCircle} from '../../../components/content/IconCircle';

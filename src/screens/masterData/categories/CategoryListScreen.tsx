@@ -1,4 +1,5 @@
-import {type ReactElement, useState} from 'react';
+import {useState} from 'react';
+import type {ReactElement} from 'react';
 
 import type {Category} from '../../../api/types';
 import {createOptions} from '../../../components/controls/Option';

@@ -15,7 +15,7 @@ import {CategoryPicker} from '../../pickers/CategoryPicker';
 import {EditorScaffold} from '../../records/EditorScaffold';
 import {useEditorExit} from '../../records/useEditorExit';
 
-const priorityOptions = createOptions(PRIORITY_LABELS);
+const PRIORITY_OPTIONS = createOptions(PRIORITY_LABELS);
 
 export function TemplateEditorScreen({
   route,
@@ -52,7 +52,7 @@ export function TemplateEditorScreen({
         <FormSegmentedField
           name="priority"
           label="Priority"
-          options={priorityOptions}
+          options={PRIORITY_OPTIONS}
         />
         <CategoryPicker
           name="categoryId"

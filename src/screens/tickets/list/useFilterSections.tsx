@@ -18,7 +18,7 @@ import {CreatedPane} from './CreatedPane';
 
 type TicketFilterSection = FilterSection<TicketListView>;
 
-const prioritySection: TicketFilterSection = {
+const PRIORITY_SECTION: TicketFilterSection = {
   title: 'Priority',
   isActive: view => view.priorities.length > 0,
   renderPane: (view, updateView) => (
@@ -30,7 +30,7 @@ const prioritySection: TicketFilterSection = {
   ),
 };
 
-const createdSection: TicketFilterSection = {
+const CREATED_SECTION: TicketFilterSection = {
   title: 'Created',
   isActive: view => view.from !== null || view.to !== null,
   renderPane: (view, updateView) => (
@@ -38,7 +38,7 @@ const createdSection: TicketFilterSection = {
   ),
 };
 
-const sortSection: TicketFilterSection = {
+const SORT_SECTION: TicketFilterSection = {
   title: 'Sort by',
   isActive: view => view.sortOrder !== DEFAULT_TICKET_LIST_VIEW.sortOrder,
   renderPane: (view, updateView) => (
@@ -72,11 +72,11 @@ export function useFilterSections(): TicketFilterSection[] {
   const siteOptions = shortenOptions(useSiteOptions());
   const categoryOptions = useCategoryOptions('ticket');
   return [
-    prioritySection,
+    PRIORITY_SECTION,
     createAssigneeSection(memberOptions),
     createChoiceSection('Site', 'siteId', siteOptions),
     createChoiceSection('Category', 'categoryId', categoryOptions),
-    createdSection,
-    sortSection,
+    CREATED_SECTION,
+    SORT_SECTION,
   ];
 }
