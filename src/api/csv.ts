@@ -1,7 +1,11 @@
+import {CSV_TIMEOUT_MS} from '../config/limits';
 import type {FileSystem, SelectedFile} from '../platform/PlatformServices';
 import type {ApiClient} from './client';
+import {downloadToPath} from './download';
 import {runWithInactivityTimeout} from './inactivityTimeout';
 import type {Schemas} from './types';
+
+export type ExportedResource = 'assets' | 'tickets';
 
 interface ImportRequest {
   file: SelectedFile;
@@ -29,6 +33,20 @@ export async function importAssets(
         onUploadProgress,
       }),
     callerSignal,
+    CSV_TIMEOUT_MS,
   );
   return response.data;
+}
+
+export async function downloadExport(
+  client: ApiClient,
+  fileSystem: FileSystem,
+  resource: ExportedResource,
+  destinationPath: string,
+): Promise<void> {
+  await downloadToPath(client, fileSystem, {
+    url: `/${resource}/export`,
+    destinationPath,
+    inactivityTimeoutMs: CSV_TIMEOUT_MS,
+  });
 }

@@ -15,6 +15,7 @@ interface DownloadOptions {
   params?: object;
   destinationPath: string;
   signal?: AbortSignal;
+  inactivityTimeoutMs?: number;
 }
 
 /**
@@ -24,7 +25,13 @@ interface DownloadOptions {
 export async function downloadToPath(
   client: ApiClient,
   fileSystem: FileSystem,
-  {url, params, destinationPath, signal: callerSignal}: DownloadOptions,
+  {
+    url,
+    params,
+    destinationPath,
+    signal: callerSignal,
+    inactivityTimeoutMs,
+  }: DownloadOptions,
 ): Promise<void> {
   const adapter: AxiosAdapter = async config => {
     const status = await runWithInactivityTimeout(
@@ -37,6 +44,7 @@ export async function downloadToPath(
           onProgress: () => reportProgress(),
         }),
       callerSignal,
+      inactivityTimeoutMs,
     ).catch(error => {
       throw new UnreachableError(`download of ${url} failed: ${String(error)}`);
     });

@@ -8,7 +8,7 @@ const MIN_UPLOAD_BYTES_PER_MS = 16;
 type ProgressReporter = (upload?: {loaded: number}) => void;
 
 /**
- * Aborts `runTransfer` when it has not called `reportProgress` for `REQUEST_TIMEOUT_MS`.
+ * Aborts `runTransfer` when it has not called `reportProgress` for `timeoutMs`.
  * A total timeout would end a slow transfer that is still advancing.
  */
 export async function runWithInactivityTimeout<Result>(
@@ -17,11 +17,12 @@ export async function runWithInactivityTimeout<Result>(
     reportProgress: ProgressReporter,
   ) => Promise<Result>,
   callerSignal?: AbortSignal,
+  timeoutMs = REQUEST_TIMEOUT_MS,
 ): Promise<Result> {
   const controller = new AbortController();
   const abortTransfer = (): void => controller.abort();
   const startedAtMs = Date.now();
-  let timer = setTimeout(abortTransfer, REQUEST_TIMEOUT_MS);
+  let timer = setTimeout(abortTransfer, timeoutMs);
 
   // `loaded` counts the bytes written to the socket's send buffer, which can hold a
   // whole chunk. No event follows while it drains, so that time is not inactivity.
@@ -29,7 +30,7 @@ export async function runWithInactivityTimeout<Result>(
     const drainedAtMs = startedAtMs + loaded / MIN_UPLOAD_BYTES_PER_MS;
     const drainDurationMs = Math.max(0, drainedAtMs - Date.now());
     clearTimeout(timer);
-    timer = setTimeout(abortTransfer, drainDurationMs + REQUEST_TIMEOUT_MS);
+    timer = setTimeout(abortTransfer, drainDurationMs + timeoutMs);
   }
 
   callerSignal?.addEventListener('abort', abortTransfer);
@@ -40,7 +41,7 @@ export async function runWithInactivityTimeout<Result>(
     return await runTransfer(controller.signal, restartTimer);
   } catch (error) {
     if (controller.signal.aborted && !callerSignal?.aborted) {
-      throw new UnreachableError(`no progress for ${REQUEST_TIMEOUT_MS} ms`);
+      throw new UnreachableError(`no progress for ${timeoutMs} ms`);
     }
     throw error;
   } finally {

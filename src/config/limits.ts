@@ -1,4 +1,6 @@
 export const REQUEST_TIMEOUT_MS = 15_000;
+/** The server sends nothing until it has processed every row of an import or an export. */
+export const CSV_TIMEOUT_MS = 60_000;
 
 export const MAX_FILE_SIZE_BYTES = 5 * 1024 * 1024;
 export const CHUNK_SIZE_BYTES = 700 * 1024;

@@ -1,9 +1,10 @@
-import {downloadToPath} from '../api/download';
+import {downloadExport} from '../api/csv';
+import type {ExportedResource} from '../api/csv';
 import {toDateOnly} from '../domain/dateOnly';
 import {useDirectAction} from './useDirectAction';
 import {useRuntime, useWorkspaceRuntime} from './useRuntime';
 
-export type ExportedResource = 'assets' | 'tickets';
+export type {ExportedResource};
 
 interface CsvExport {
   /** Downloads the file and opens the share sheet. */
@@ -19,10 +20,7 @@ export function useCsvExport(resource: ExportedResource): CsvExport {
   async function downloadAndShare(): Promise<void> {
     const fileName = `${resource}-${toDateOnly(new Date())}.csv`;
     const path = `${downloads.temporaryDirectory}/${fileName}`;
-    await downloadToPath(client, fileSystem, {
-      url: `/${resource}/export`,
-      destinationPath: path,
-    });
+    await downloadExport(client, fileSystem, resource, path);
     await sharing.shareFile({path, fileName, mimeType: 'text/csv'});
   }
 

@@ -4,6 +4,7 @@ import (
 	"context"
 	"fmt"
 	"log/slog"
+	"path"
 	"runtime/debug"
 	"strings"
 	"time"
@@ -15,8 +16,12 @@ import (
 	"github.com/google/uuid"
 )
 
-// requestTimeout is below the app's 15 s, so that the app receives the 503.
-const requestTimeout = 12 * time.Second
+const (
+	// requestTimeout is below the app's 15 s, so that the app receives the 503.
+	requestTimeout = 12 * time.Second
+	// csvRequestTimeout is below the 60 s that the app waits for an import or an export.
+	csvRequestTimeout = 55 * time.Second
+)
 
 // logRequests writes one entry per request. It logs the route pattern in place
 // of the URL, because a query string can hold search text or an authorization code.
@@ -66,7 +71,11 @@ func setDefaultHeaders(c fiber.Ctx) error {
 }
 
 func setRequestTimeout(c fiber.Ctx) error {
-	ctx, cancel := context.WithTimeout(c.Context(), requestTimeout)
+	timeout := requestTimeout
+	if lastSegment := path.Base(c.Path()); lastSegment == "import" || lastSegment == "export" {
+		timeout = csvRequestTimeout
+	}
+	ctx, cancel := context.WithTimeout(c.Context(), timeout)
 	defer cancel()
 	c.SetContext(ctx)
 	return c.Next()

@@ -2,16 +2,21 @@ package httpapi_test
 
 import (
 	"bytes"
+	"context"
 	"database/sql/driver"
 	"log/slog"
 	"net/http"
 	"testing"
+	"time"
 
+	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
 
 	"deskrover/server/api"
 	"deskrover/server/internal/apitest"
 	"deskrover/server/internal/app"
+	"deskrover/server/internal/apperror"
+	"deskrover/server/internal/model"
 )
 
 func withLogOutput(output *bytes.Buffer) apitest.Option {
@@ -55,6 +60,31 @@ func TestLostDatabaseConnectionIsReportedAsUnavailable(t *testing.T) {
 	server := apitest.NewServer(t, withFailure(func() error { return driver.ErrBadConn }))
 
 	apitest.RequireError(t, server.CreateUser("Network Admin").Get("/me"), http.StatusServiceUnavailable, "unavailable")
+}
+
+// timeoutRecorder is an Authenticator that records the request's timeout and rejects the token.
+type timeoutRecorder struct{ timeout time.Duration }
+
+func (r *timeoutRecorder) Authenticate(ctx context.Context, _ string) (model.Principal, error) {
+	deadline, _ := ctx.Deadline()
+	r.timeout = time.Until(deadline)
+	return model.Principal{}, apperror.New(api.ErrorCodeUnauthenticated, "the access token is invalid")
+}
+
+func TestOnlyImportAndExportMayRunLongerThan12Seconds(t *testing.T) {
+	t.Parallel()
+	recorder := &timeoutRecorder{}
+	client := apitest.NewServer(t, func(dependencies *app.Dependencies) { dependencies.Authenticator = recorder }).CreateUser("Network Admin")
+	workspacePath := "/w/" + uuid.NewString()
+
+	client.Post(workspacePath+"/assets/import", nil)
+	assert.Greater(t, recorder.timeout, 12*time.Second)
+
+	client.Get(workspacePath + "/tickets")
+	assert.LessOrEqual(t, recorder.timeout, 12*time.Second)
+
+	client.Get(workspacePath + "/tickets/export")
+	assert.Greater(t, recorder.timeout, 12*time.Second)
 }
 
 func TestResponsesAreNotStoredByCaches(t *testing.T) {
