@@ -73,7 +73,8 @@ func filterByText(query *gorm.DB, foldedText string) *gorm.DB {
 	case numberText == "":
 		return query
 	case strings.Trim(numberText, "0123456789") == "":
-		return query.Where("INSTR(search_text, ?) > 0 OR INSTR(number, ?) > 0", []byte(foldedText), []byte(numberText))
+		// Here foldedText cannot contain a wildcard, and MySQL matches a number faster with LIKE.
+		return query.Where("search_text LIKE ? OR number LIKE ?", []byte("%"+foldedText+"%"), []byte("%"+numberText+"%"))
 	default:
 		return query.Where("INSTR(search_text, ?) > 0", []byte(foldedText))
 	}
