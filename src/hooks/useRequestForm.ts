@@ -28,6 +28,8 @@ export function useRequestForm<Values extends FormikValues, Body>({
   const [failureMessage, setFailureMessage] = useState<string | null>(null);
   const formik = useFormik<Values>({
     initialValues,
+    enableReinitialize: true,
+    onReset: () => setFailureMessage(null),
     validate: values => validateForm(schema, values),
     onSubmit: async (values, {setErrors}) => {
       setFailureMessage(null);

@@ -4,12 +4,11 @@ import type {Member, Schemas} from '../../api/types';
 import {createOptions} from '../../components/controls/Option';
 import {FormSegmentedField} from '../../components/forms/FormSegmentedField';
 import {FormTextField} from '../../components/forms/FormTextField';
-import {BottomSheet} from '../../components/sheets/BottomSheet';
 import type {SheetController} from '../../components/sheets/useSheet';
 import {useSnackbar} from '../../components/states/useSnackbar';
 import {createInvitationSchema, ROLE_LABELS} from '../../domain/workspaceForms';
 import type {SentInvitations} from '../../hooks/queries/useSentInvitations';
-import {RequestForm} from '../workspaces/RequestForm';
+import {RequestFormSheet} from '../workspaces/RequestFormSheet';
 
 interface Props extends Pick<SentInvitations, 'sendInvitation'> {
   sheet: SheetController;
@@ -32,37 +31,34 @@ export function InviteSheet({
   }
 
   return (
-    <BottomSheet
+    <RequestFormSheet
       {...sheet.props}
       title="Invite a member"
-      subtitle="They get an email and can join within 14 days.">
-      <RequestForm
-        schema={createInvitationSchema(members)}
-        initialValues={{email: '', role: 'admin'}}
-        sendRequest={inviteMember}
-        submitLabel="Send invitation"
-        onCancel={sheet.close}>
-        {submitForm => (
-          <>
-            <FormTextField
-              name="email"
-              label="Email address"
-              placeholder="name@example.com"
-              autoFocus
-              inputMode="email"
-              autoCapitalize="none"
-              autoCorrect={false}
-              returnKeyType="send"
-              onSubmitEditing={submitForm}
-            />
-            <FormSegmentedField
-              name="role"
-              label="Role"
-              options={createOptions(ROLE_LABELS)}
-            />
-          </>
-        )}
-      </RequestForm>
-    </BottomSheet>
+      subtitle="They get an email and can join within 14 days."
+      schema={createInvitationSchema(members)}
+      initialValues={{email: '', role: 'admin'}}
+      sendRequest={inviteMember}
+      submitLabel="Send invitation">
+      {submitForm => (
+        <>
+          <FormTextField
+            name="email"
+            label="Email address"
+            placeholder="name@example.com"
+            autoFocus
+            inputMode="email"
+            autoCapitalize="none"
+            autoCorrect={false}
+            returnKeyType="send"
+            onSubmitEditing={submitForm}
+          />
+          <FormSegmentedField
+            name="role"
+            label="Role"
+            options={createOptions(ROLE_LABELS)}
+          />
+        </>
+      )}
+    </RequestFormSheet>
   );
 }

@@ -3,13 +3,12 @@ import type {ReactElement} from 'react';
 import type {Schemas, Workspace} from '../../api/types';
 import {Typography} from '../../components/content/Typography';
 import {FormTextField} from '../../components/forms/FormTextField';
-import {BottomSheet} from '../../components/sheets/BottomSheet';
 import type {SheetController} from '../../components/sheets/useSheet';
 import {useSnackbar} from '../../components/states/useSnackbar';
 import {workspaceSettingsSchema} from '../../domain/workspaceForms';
 import {useWorkspaceUpdate} from '../../hooks/queries/useWorkspaces';
 import {CurrencyPicker} from '../pickers/CurrencyPicker';
-import {RequestForm} from '../workspaces/RequestForm';
+import {RequestFormSheet} from '../workspaces/RequestFormSheet';
 
 interface Props {
   sheet: SheetController;
@@ -32,30 +31,29 @@ export function WorkspaceSettingsSheet({
   }
 
   return (
-    <BottomSheet {...sheet.props} title="Workspace">
-      <RequestForm
-        schema={workspaceSettingsSchema}
-        initialValues={{name, currency}}
-        sendRequest={saveSettings}
-        submitLabel="Save"
-        onCancel={sheet.close}>
-        {submitForm => (
-          <>
-            <FormTextField
-              name="name"
-              label="Name"
-              autoCapitalize="words"
-              returnKeyType="done"
-              onSubmitEditing={submitForm}
-            />
-            <CurrencyPicker name="currency" />
-            <Typography variant="secondary" color="onSurfaceVariant">
-              Used for purchase prices and suggested for new costs. Existing
-              amounts are not converted.
-            </Typography>
-          </>
-        )}
-      </RequestForm>
-    </BottomSheet>
+    <RequestFormSheet
+      {...sheet.props}
+      title="Workspace"
+      schema={workspaceSettingsSchema}
+      initialValues={{name, currency}}
+      sendRequest={saveSettings}
+      submitLabel="Save">
+      {submitForm => (
+        <>
+          <FormTextField
+            name="name"
+            label="Name"
+            autoCapitalize="words"
+            returnKeyType="done"
+            onSubmitEditing={submitForm}
+          />
+          <CurrencyPicker name="currency" />
+          <Typography variant="secondary" color="onSurfaceVariant">
+            Used for purchase prices and suggested for new costs. Existing
+            amounts are not converted.
+          </Typography>
+        </>
+      )}
+    </RequestFormSheet>
   );
 }

@@ -1,12 +1,11 @@
 import type {ReactElement} from 'react';
 
 import {FormTextField} from '../../components/forms/FormTextField';
-import {BottomSheet} from '../../components/sheets/BottomSheet';
 import type {SheetController} from '../../components/sheets/useSheet';
 import {newWorkspaceSchema} from '../../domain/workspaceForms';
 import {useWorkspaceCreation} from '../../hooks/queries/useWorkspaces';
 import {useWorkspaceSelection} from '../../hooks/useWorkspaceSelection';
-import {RequestForm} from './RequestForm';
+import {RequestFormSheet} from './RequestFormSheet';
 
 export function CreateWorkspaceSheet({
   sheet,
@@ -22,28 +21,25 @@ export function CreateWorkspaceSheet({
   }
 
   return (
-    <BottomSheet
+    <RequestFormSheet
       {...sheet.props}
       title="New workspace"
-      subtitle="It holds your team’s tickets and assets.">
-      <RequestForm
-        schema={newWorkspaceSchema}
-        initialValues={{name: ''}}
-        sendRequest={createAndOpen}
-        submitLabel="Create"
-        onCancel={sheet.close}>
-        {submitForm => (
-          <FormTextField
-            name="name"
-            label="Name"
-            placeholder="Your team or department"
-            autoFocus
-            autoCapitalize="words"
-            returnKeyType="done"
-            onSubmitEditing={submitForm}
-          />
-        )}
-      </RequestForm>
-    </BottomSheet>
+      subtitle="It holds your team’s tickets and assets."
+      schema={newWorkspaceSchema}
+      initialValues={{name: ''}}
+      sendRequest={createAndOpen}
+      submitLabel="Create">
+      {submitForm => (
+        <FormTextField
+          name="name"
+          label="Name"
+          placeholder="Your team or department"
+          autoFocus
+          autoCapitalize="words"
+          returnKeyType="done"
+          onSubmitEditing={submitForm}
+        />
+      )}
+    </RequestFormSheet>
   );
 }
