@@ -4,7 +4,7 @@ interface Entry<Item> {
 }
 
 function compareEntries<Item>(left: Entry<Item>, right: Entry<Item>): number {
-  return left.key < right.key ? -1 : Number(left.key !== right.key);
+  return left.key < right.key ? -1 : Number(left.key > right.key);
 }
 
 function findInsertionIndex<Item>(entries: Entry<Item>[], key: string): number {
