@@ -19,21 +19,23 @@ func runCreateUser(t *testing.T, stdin string, arguments ...string) error {
 
 func TestCreatedUserSignsIn(t *testing.T) {
 	server := servertest.StartServer(t)
+	email := servertest.GenerateEmail()
 
-	err := runCreateUser(t, servertest.Password+"\r\n", "-email", "First.Owner@Example.test", "-name", "First Owner", "-password-stdin")
+	err := runCreateUser(t, servertest.Password+"\r\n", "-email", strings.ToUpper(email), "-name", "First Owner", "-password-stdin")
 
 	require.NoError(t, err)
-	assert.Equal(t, "First Owner", server.NewAPIClient(server.SignIn("first.owner@example.test")).User.DisplayName)
+	assert.Equal(t, "First Owner", server.NewAPIClient(server.SignIn(email)).User.DisplayName)
 }
 
 func TestCreateUserNamesTheInvalidInput(t *testing.T) {
-	require.NoError(t, runCreateUser(t, "", "-email", "taken@example.test", "-name", "Site Admin"))
+	existingEmail := servertest.GenerateEmail()
+	require.NoError(t, runCreateUser(t, "", "-email", existingEmail, "-name", "Site Admin"))
 	for expectedError, arguments := range map[string][]string{
 		"is not an email address": {"-email", "admin", "-name", "Site Admin"},
 		"-name must have":         {"-email", "admin@example.test"},
 		"quote a -name":           {"-email", "admin@example.test", "-name", "Site", "Admin"},
 		"12 to 256 characters":    {"-email", "admin@example.test", "-name", "Site Admin", "-password-stdin"},
-		"already has an account":  {"-email", "Taken@example.test", "-name", "Site Admin"},
+		"already has an account":  {"-email", strings.ToUpper(existingEmail), "-name", "Site Admin"},
 	} {
 		assert.ErrorContains(t, runCreateUser(t, "short\n", arguments...), expectedError)
 	}

@@ -11,6 +11,7 @@ import (
 	"deskrover/server/api"
 	"deskrover/server/dev/seed"
 	"deskrover/server/internal/apitest"
+	"deskrover/server/internal/app"
 	"deskrover/server/internal/database/databasetest"
 )
 
@@ -18,9 +19,12 @@ func TestMain(m *testing.M) {
 	databasetest.RunTests(m)
 }
 
-// The seed's email addresses are unique, so its subtests share one run.
+// The seed's email addresses are unique, so it gets its own database, and its subtests share one run.
 func TestSeedCreatesWorkspacesWithAHistory(t *testing.T) {
-	server := apitest.NewServer(t)
+	database, err := databasetest.CreateDatabase(t.Context())
+	require.NoError(t, err)
+	t.Cleanup(func() { assert.NoError(t, database.Drop()) })
+	server := apitest.NewServer(t, func(dependencies *app.Dependencies) { dependencies.DB = database.DB })
 	owner, admin := server.CreateUser("Demo Owner"), server.CreateUser("Network Admin")
 	require.NoError(t, seed.Run(t.Context(), server.DB, seed.Users{Owner: owner.User, Admin: admin.User}))
 	workspaces := apitest.DecodeResponse[api.WorkspaceList](t, owner.Get("/workspaces"), http.StatusOK).Items
