@@ -10,7 +10,7 @@ import {useWorkspaceRuntime} from './useRuntime';
 
 export interface ListedDraft extends Draft {
   /** The mutation that saving the draft would queue. */
-  kind: 'create' | 'edit' | 'comment' | 'close';
+  kind: 'create' | 'edit' | 'comment' | 'cost' | 'close';
   resource: EditableResource;
   discard: () => void;
 }
@@ -27,6 +27,8 @@ function getIntendedChange(
         resource: 'tickets',
         values: {body: values.text},
       };
+    case 'cost':
+      return {kind: 'cost', resource: 'tickets', values};
     case 'resolution':
       return {
         kind: 'close',

@@ -2,6 +2,7 @@ import {useMemo} from 'react';
 
 import {findDraft, getDraftKey} from '../stores/draftStore';
 import type {Sync} from '../sync/createSync';
+import type {TicketDraftName} from '../sync/editing/ticketWrites';
 import {hasUnknownOutcome} from '../sync/outbox/Mutation';
 import type {CostFields, Mutation} from '../sync/outbox/Mutation';
 import {
@@ -16,6 +17,7 @@ interface TicketActions {
   assignToMe: () => void;
   /** `body` is the text of the ticket's comment draft. */
   addComment: (body: string) => void;
+  /** `fields` are the parsed values of the ticket's cost draft. */
   addCost: (fields: CostFields) => void;
   /** Needs a connection unless the line is unsent. Rejects with the request's error. */
   deleteCost: (costId: string) => Promise<void>;
@@ -49,18 +51,22 @@ function createTicketActions(sync: Sync, ticketId: string): TicketActions {
     }
   }
 
+  /** The first of repeated taps removes the draft. */
+  function submitDraftOnce(name: TicketDraftName, write: () => void): void {
+    if (findDraft(sync.drafts, getDraftKey(name, ticketId))) {
+      write();
+    }
+  }
+
   return {
     startTicket: () =>
       ignoreRepeatedTap('start', () => writes.startTicket(ticketId)),
     assignToMe: () =>
       writes.editRecord('tickets', ticketId, {assigneeId: userId}),
-    addComment(body) {
-      // The first of repeated taps removes the draft.
-      if (findDraft(sync.drafts, getDraftKey('comment', ticketId))) {
-        writes.addComment(ticketId, body);
-      }
-    },
-    addCost: fields => writes.addCost(ticketId, fields),
+    addComment: body =>
+      submitDraftOnce('comment', () => writes.addComment(ticketId, body)),
+    addCost: fields =>
+      submitDraftOnce('cost', () => writes.addCost(ticketId, fields)),
     deleteCost: costId => deleteCost(sync, ticketId, costId),
     closeTicket: resolution =>
       ignoreRepeatedTap('close', () =>

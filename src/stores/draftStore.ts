@@ -2,11 +2,11 @@ import type {StoreApi} from 'zustand';
 
 import type {EditableResource, FieldValues} from '../domain/records';
 import type {KeyValueStore} from '../platform/PlatformServices';
-import type {TextDraftName} from '../sync/editing/ticketWrites';
+import type {TicketDraftName} from '../sync/editing/ticketWrites';
 import type {RecordBase} from '../sync/outbox/Mutation';
 import {createPersistedStore} from './createPersistedStore';
 
-type FormName = EditableResource | TextDraftName;
+type FormName = EditableResource | TicketDraftName;
 
 export interface Draft {
   /** Names the form: `tickets/new`, `tickets/<ID>` or `comment/<ticket ID>`. */
@@ -14,7 +14,7 @@ export interface Draft {
   /** Becomes the ID of the mutation, so that a draft cannot be saved twice. */
   id: string;
   recordId: string;
-  /** Null for a new record and for a comment. */
+  /** Null for a new record, a comment and a cost. */
   base: RecordBase | null;
   /** The form values that the user has changed. */
   values: FieldValues;

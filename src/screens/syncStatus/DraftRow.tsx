@@ -14,10 +14,10 @@ export function DraftRow({draft}: {draft: ListedDraft}): ReactElement {
   const discardPrompt = useSheet();
 
   function openDraft(): void {
-    if (kind === 'comment' || kind === 'close') {
-      navigation.navigate('TicketDetail', {ticketId: recordId});
-    } else {
+    if (kind === 'create' || kind === 'edit') {
       openEditor(navigation, resource, kind === 'edit' ? recordId : undefined);
+    } else {
+      navigation.navigate('TicketDetail', {ticketId: recordId});
     }
   }
 

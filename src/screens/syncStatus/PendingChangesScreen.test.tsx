@@ -180,3 +180,14 @@ test('a comment draft shows its text before it is discarded', async () => {
 
   expect(await screen.findByText('Everything is synced')).toBeOnTheScreen();
 });
+
+test('a cost draft leads to its ticket, whose cost form holds it', async () => {
+  await openPendingChanges(({writes}) =>
+    writes.storeCostDraft(ticket.id, {description: 'Patch cable'}),
+  );
+
+  await pressButton(/^Cost for #1/);
+  await pressButton('Add cost');
+
+  expect(await screen.findByDisplayValue('Patch cable')).toBeOnTheScreen();
+});

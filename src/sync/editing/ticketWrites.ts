@@ -1,5 +1,7 @@
 import {v4 as generateUuid} from 'uuid';
 
+import {hasFields} from '../../domain/records';
+import type {FieldValues} from '../../domain/records';
 import {
   findDraft,
   getDraftKey,
@@ -20,11 +22,16 @@ import {
 
 export type TextDraftName = 'comment' | 'resolution';
 
+export type TicketDraftName = TextDraftName | 'cost';
+
 export interface TicketWrites {
   storeTextDraft: (name: TextDraftName, ticketId: string, text: string) => void;
+  /** Empty `values` remove the draft. */
+  storeCostDraft: (ticketId: string, values: FieldValues) => void;
   startTicket: (ticketId: string) => void;
   /** Also removes the comment draft. */
   addComment: (ticketId: string, body: string) => void;
+  /** Also removes the cost draft. */
   addCost: (ticketId: string, fields: CostFields) => void;
   /** Also removes the resolution draft. */
   closeTicket: (ticketId: string, resolution: string) => void;
@@ -52,21 +59,30 @@ export function createTicketWrites(context: SyncContext): TicketWrites {
     }
   }
 
+  function storeDraft(
+    name: TicketDraftName,
+    ticketId: string,
+    values: FieldValues,
+  ): void {
+    const key = getDraftKey(name, ticketId);
+    if (!hasFields(values)) {
+      removeDrafts(drafts, draft => draft.key === key);
+      return;
+    }
+    const draft = findDraft(drafts, key) ?? {
+      key,
+      id: generateUuid(),
+      recordId: ticketId,
+      base: name === 'resolution' ? getBase(ticketId) : null,
+    };
+    putDraft(drafts, {...draft, values});
+  }
+
   return {
-    storeTextDraft(name, ticketId, text) {
-      const key = getDraftKey(name, ticketId);
-      if (text === '') {
-        removeDrafts(drafts, draft => draft.key === key);
-        return;
-      }
-      const draft = findDraft(drafts, key) ?? {
-        key,
-        id: generateUuid(),
-        recordId: ticketId,
-        base: name === 'resolution' ? getBase(ticketId) : null,
-      };
-      putDraft(drafts, {...draft, values: {text}});
-    },
+    storeTextDraft: (name, ticketId, text) =>
+      storeDraft(name, ticketId, text === '' ? {} : {text}),
+
+    storeCostDraft: (ticketId, values) => storeDraft('cost', ticketId, values),
 
     startTicket(ticketId) {
       enqueueOperation(ticketId, {kind: 'start', base: getBase(ticketId)});
@@ -81,11 +97,11 @@ export function createTicketWrites(context: SyncContext): TicketWrites {
     },
 
     addCost(ticketId, fields) {
-      enqueueOperation(ticketId, {
-        kind: 'cost',
-        childId: generateUuid(),
-        fields,
-      });
+      enqueueOperation(
+        ticketId,
+        {kind: 'cost', childId: generateUuid(), fields},
+        findDraft(drafts, getDraftKey('cost', ticketId)),
+      );
     },
 
     closeTicket(ticketId, resolution) {

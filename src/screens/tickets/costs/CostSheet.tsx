@@ -1,5 +1,4 @@
-import {FormikProvider, useFormik} from 'formik';
-import {useRef} from 'react';
+import {FormikProvider} from 'formik';
 import type {ReactElement} from 'react';
 
 import {FieldRow} from '../../../components/forms/FieldRow';
@@ -8,11 +7,7 @@ import type {SheetProps} from '../../../components/sheets/BottomSheet';
 import {FormSheet} from '../../../components/sheets/FormSheet';
 import {useSnackbar} from '../../../components/states/useSnackbar';
 import type {LocalTicket} from '../../../domain/records';
-import {createCostFormSchema} from '../../../domain/ticketForms';
-import type {CostFormValues} from '../../../domain/ticketForms';
-import {validateForm} from '../../../domain/validation';
-import {useCurrentWorkspace} from '../../../hooks/useCurrentWorkspace';
-import {useTicketActions} from '../../../hooks/useTicketActions';
+import {useCostForm} from '../../../hooks/useCostForm';
 import {formatAmount} from '../../../utils/money';
 import {CurrencyPicker} from '../../pickers/CurrencyPicker';
 import {AmountPreview} from './AmountPreview';
@@ -23,33 +18,14 @@ interface Props extends SheetProps {
   ticket: LocalTicket;
 }
 
-/** The form outlives the sheet, so an accidental swipe loses no input. */
 export function CostSheet({ticket, ...sheetProps}: Props): ReactElement {
-  const workspace = useCurrentWorkspace();
-  const {addCost} = useTicketActions(ticket.id);
   const showSnackbar = useSnackbar();
-  const schema = createCostFormSchema(ticket.currency);
-  const savedValues = useRef<CostFormValues>(undefined);
-  const formik = useFormik<CostFormValues>({
-    initialValues: {
-      description: '',
-      quantity: '1',
-      unitPrice: '',
-      currency: ticket.currency ?? workspace.currency,
-    },
-    // A new default currency must not replace the one that the user is looking at.
-    enableReinitialize: !sheetProps.isOpen,
-    validate: values => validateForm(schema, values),
-    onSubmit(values, {resetForm}) {
-      // Two taps before the next render submit the same object twice.
-      if (values === savedValues.current) {
-        return;
-      }
-      savedValues.current = values;
-      addCost(schema.parse(values));
+  const formik = useCostForm({
+    ticket,
+    isOpen: sheetProps.isOpen,
+    onSaved() {
       sheetProps.onDismiss();
       showSnackbar('Cost added');
-      resetForm();
     },
   });
 

@@ -7,6 +7,7 @@ import {
 
 import {buildCostLine} from '../../../../test/factories';
 import {fillField, pressButton} from '../../../../test/interactions';
+import {restartApp} from '../../../../test/renderApp';
 import {renderTicketDetail} from '../../../../test/renderTicketDetail';
 
 const cost = buildCostLine({description: 'Roller', currency: 'CHF'});
@@ -65,6 +66,32 @@ test('a second tap while the sheet closes has no effect', async () => {
 
   expect(server.listRequests('POST /costs')).toHaveLength(1);
   expect(screen.queryByText('Enter a price.')).toBeNull();
+});
+
+test('an unsaved cost survives a restart, as it was typed', async () => {
+  const {services, linkPath} = await renderTicketDetail();
+  await fillCostSheet('1,5', '18,40');
+
+  await restartApp(services, linkPath);
+  await pressButton('Add cost');
+
+  expect(await screen.findByLabelText('Description')).toHaveDisplayValue(
+    'Cable',
+  );
+  expect(screen.getByLabelText('Unit price')).toHaveDisplayValue('18,40');
+});
+
+test('the form is blank after a restored cost was saved', async () => {
+  const {services, linkPath} = await renderTicketDetail();
+  await fillCostSheet('1', '5');
+  await restartApp(services, linkPath);
+  await pressButton('Add cost');
+
+  await pressButton('Save cost');
+  await screen.findByText('Total');
+  await pressButton('Add cost');
+
+  expect(await screen.findByLabelText('Description')).toHaveDisplayValue('');
 });
 
 test('deleting the last line asks first and frees the currency', async () => {
