@@ -1,7 +1,7 @@
 import type {RecordWrites} from '../sync/editing/recordWrites';
 import {useWorkspaceRuntime} from './useRuntime';
 
-/** Queues a create or an edit that needs no form, such as Retire. */
+/** Queues an edit that needs no form, such as Retire. */
 export function useRecordWrites(): RecordWrites {
   return useWorkspaceRuntime().writes;
 }

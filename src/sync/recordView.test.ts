@@ -1,3 +1,4 @@
+import {enqueueCreate} from '../../test/sync/enqueueCreate';
 import {
   startScenario,
   ticket,
@@ -27,7 +28,7 @@ test('a pending record keeps its identity when another mutation is queued', asyn
   editTicket({priority: 'high'});
   const pendingTicket = getShownTicket();
 
-  device.sync.writes.createRecord('tickets', TICKET_FIELDS);
+  enqueueCreate(device.sync, 'tickets', TICKET_FIELDS);
 
   expect(getShownTicket()).toBe(pendingTicket);
 });
@@ -36,7 +37,7 @@ test('lists a create once while both the cache and the outbox hold it', async ()
   const {server, device} = await startScenario();
   server.faults.dropResponse('POST /tickets', Infinity);
 
-  device.sync.writes.createRecord('tickets', TICKET_FIELDS);
+  enqueueCreate(device.sync, 'tickets', TICKET_FIELDS);
   await flushPromises();
 
   expect(device.mutations).toHaveLength(1);

@@ -1,7 +1,10 @@
 import type {ReactElement} from 'react';
 
 import type {Category} from '../../api/types';
-import {categoryFormSchema} from '../../domain/masterDataForms';
+import {
+  categoryFormSchema,
+  getCategoryFormValues,
+} from '../../domain/masterDataForms';
 import {CATEGORY_KINDS} from '../masterData/categories/categoryKinds';
 import {CategoryNameField} from '../masterData/categories/CategoryNameField';
 import {CreatableRecordPicker} from './CreatableRecordPicker';
@@ -24,7 +27,8 @@ export function CategoryPicker({kind, ...props}: Props): ReactElement {
         title: createLabel,
         resource: 'categories',
         schema: categoryFormSchema,
-        initialValues: {name: '', kind},
+        getValues: getCategoryFormValues,
+        presetValues: {kind},
         nameField: 'name',
         fields: <CategoryNameField />,
       }}

@@ -25,7 +25,7 @@ export function ContractPicker({
         title: 'New contract',
         resource: 'contracts',
         schema: contractFormSchema,
-        initialValues: getContractFormValues(undefined, defaults),
+        getValues: () => getContractFormValues(undefined, defaults),
         nameField: 'title',
         fields: <ContractFields />,
       }}

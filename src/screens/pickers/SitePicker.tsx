@@ -20,7 +20,7 @@ export function SitePicker({
         title: 'New site',
         resource: 'sites',
         schema: siteFormSchema,
-        initialValues: getSiteFormValues(),
+        getValues: getSiteFormValues,
         nameField: 'name',
         fields: <SiteFields />,
       }}

@@ -1,4 +1,4 @@
-import {screen} from '@testing-library/react-native';
+import {screen, waitFor} from '@testing-library/react-native';
 
 import {
   buildPrinter,
@@ -8,6 +8,7 @@ import {
 } from '../../../test/assetSteps';
 import {buildCategory, buildContract, buildSite} from '../../../test/factories';
 import {fillField, pressButton} from '../../../test/interactions';
+import {restartApp} from '../../../test/renderApp';
 
 function listOptionLabels(): string[] {
   return screen
@@ -15,12 +16,16 @@ function listOptionLabels(): string[] {
     .map(option => option.props.accessibilityLabel);
 }
 
-test('creates the first site from the picker and selects it', async () => {
-  const {workspace} = await renderAssetList({sites: []});
+async function openSiteForm(): Promise<void> {
   await pressButton('Create first asset');
-
   await pressButton('Site: Choose');
   await pressButton('New site');
+}
+
+test('creates the first site from the picker and selects it', async () => {
+  const {workspace} = await renderAssetList({sites: []});
+
+  await openSiteForm();
   await fillField('Site name', 'Depot');
   await pressButton('Create');
   await screen.findByText('Enter a short code.');
@@ -34,6 +39,34 @@ test('creates the first site from the picker and selects it', async () => {
   await screen.findByText('Asset saved');
   expect(workspace.listRecords('assets')[0]?.siteId).toBe(
     workspace.listRecords('sites')[0]!.id,
+  );
+});
+
+test('a half-entered site survives a restart', async () => {
+  const {services} = await renderAssetList({sites: []});
+  await openSiteForm();
+  await fillField('Site name', 'Depot');
+
+  await restartApp(services);
+  await pressButton('Assets');
+  await openSiteForm();
+
+  expect(await screen.findByLabelText('Site name')).toHaveDisplayValue('Depot');
+});
+
+test('a type that is created from the picker is an asset category', async () => {
+  const {workspace} = await renderAssetList();
+  await pressButton('Create first asset');
+  await pressButton('Type: None');
+  await pressButton('New type');
+  await fillField('Type name', 'Scanner');
+
+  await pressButton('Create');
+
+  await waitFor(() =>
+    expect(workspace.listRecords('categories')).toMatchObject([
+      {name: 'Scanner', kind: 'asset'},
+    ]),
   );
 });
 

@@ -8,6 +8,7 @@ import {queuePhoto} from '../../../test/pickers';
 import {launchApp} from '../../../test/renderApp';
 import {renderTicketDetail} from '../../../test/renderTicketDetail';
 import {startRuntime} from '../../../test/startRuntime';
+import {enqueueCreate} from '../../../test/sync/enqueueCreate';
 import {
   asset,
   site,
@@ -151,9 +152,9 @@ test('the draft of a deleted asset can be saved and created again', async () => 
 });
 
 test('discarding a new ticket first names what depends on it', async () => {
-  await openPendingChanges(({writes}) =>
-    writes.addComment(
-      writes.createRecord('tickets', TICKET_FIELDS),
+  await openPendingChanges(sync =>
+    sync.writes.addComment(
+      enqueueCreate(sync, 'tickets', TICKET_FIELDS),
       'Fan ordered',
     ),
   );

@@ -1,4 +1,5 @@
 import {ownerUser} from '../../../test/factories';
+import {enqueueCreate} from '../../../test/sync/enqueueCreate';
 import {
   SITE_FIELDS,
   startScenario,
@@ -12,7 +13,7 @@ jest.useFakeTimers();
 
 test('restores the drafts of two tickets and a new asset after a restart', async () => {
   const {device} = await startScenario();
-  const secondId = device.sync.writes.createRecord('tickets', TICKET_FIELDS);
+  const secondId = enqueueCreate(device.sync, 'tickets', TICKET_FIELDS);
   const openSessions = () => [
     openEditSession(device.sync, 'tickets', ticket.id),
     openEditSession(device.sync, 'tickets', secondId),
@@ -107,7 +108,7 @@ test('a draft does not conflict with the user’s own later change', async () =>
 test('a correction replaces the rejected create, and waits for a site that was created later', async () => {
   const {device, getServerTicket} = await startScenario();
   const {writes} = device.sync;
-  const ticketId = writes.createRecord('tickets', {
+  const ticketId = enqueueCreate(device.sync, 'tickets', {
     ...TICKET_FIELDS,
     siteId: 'deleted-site',
   });
@@ -115,7 +116,7 @@ test('a correction replaces the rejected create, and waits for a site that was c
   await flushPromises();
   await device.setConnected(false);
 
-  const siteId = writes.createRecord('sites', SITE_FIELDS);
+  const siteId = enqueueCreate(device.sync, 'sites', SITE_FIELDS);
   openEditSession(device.sync, 'tickets', ticketId).saveFields({
     ...TICKET_FIELDS,
     siteId,

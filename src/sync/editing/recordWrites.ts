@@ -1,5 +1,3 @@
-import {v4 as generateUuid} from 'uuid';
-
 import {getChangedFields, hasFields} from '../../domain/records';
 import type {EditableResource, RecordFields} from '../../domain/records';
 import {createMutation} from '../outbox/Mutation';
@@ -9,11 +7,6 @@ import {getCurrentBase} from './recordBase';
 
 /** Changes that take one tap. A change that the user types goes through an `EditSession`. */
 export interface RecordWrites {
-  /** Returns the ID of the new record. */
-  createRecord: <R extends EditableResource>(
-    resource: R,
-    fields: RecordFields<R>,
-  ) => string;
   editRecord: <R extends EditableResource>(
     resource: R,
     recordId: string,
@@ -41,14 +34,6 @@ export function createRecordWrites(context: SyncContext): RecordWrites {
   };
 
   return {
-    createRecord(resource, fields) {
-      const recordId = generateUuid();
-      appendMutation(
-        context.outbox,
-        createMutation({resource, recordId}, {kind: 'create', fields}),
-      );
-      return recordId;
-    },
     editRecord,
     undoEdit(resource, recordId, {editedFields, previousFields}) {
       const record = context.records.getListedRecord(resource, recordId);

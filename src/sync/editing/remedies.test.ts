@@ -1,3 +1,4 @@
+import {enqueueCreate} from '../../../test/sync/enqueueCreate';
 import {
   asset,
   SITE_FIELDS,
@@ -82,8 +83,11 @@ test('discarding a create discards its dependents and their uploads, and nothing
   const {device} = await startScenario();
   const {writes} = device.sync;
   await device.setConnected(false);
-  const siteId = writes.createRecord('sites', SITE_FIELDS);
-  const ticketId = writes.createRecord('tickets', {...TICKET_FIELDS, siteId});
+  const siteId = enqueueCreate(device.sync, 'sites', SITE_FIELDS);
+  const ticketId = enqueueCreate(device.sync, 'tickets', {
+    ...TICKET_FIELDS,
+    siteId,
+  });
   writes.addComment(ticketId, 'Depends on the new ticket');
   writes.addComment(ticket.id, 'Unrelated');
   device.uploadStore.setState({

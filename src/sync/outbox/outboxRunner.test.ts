@@ -1,3 +1,4 @@
+import {enqueueCreate} from '../../../test/sync/enqueueCreate';
 import {
   SITE_FIELDS,
   startScenario,
@@ -15,7 +16,7 @@ test('replays offline writes in order, without a conflict with the user’s own'
   const {device, getServerTicket} = await startScenario();
   const {writes} = device.sync;
   await device.setConnected(false);
-  const ticketId = writes.createRecord('tickets', TICKET_FIELDS);
+  const ticketId = enqueueCreate(device.sync, 'tickets', TICKET_FIELDS);
   writes.editRecord('tickets', ticketId, {title: 'Switch fan noisy'});
   writes.editRecord('tickets', ticketId, {priority: 'high'});
   writes.addComment(ticketId, 'Fan ordered');
@@ -41,7 +42,7 @@ test('applies each write once when its response is dropped', async () => {
     server.faults.dropResponse(route);
   }
 
-  const ticketId = writes.createRecord('tickets', TICKET_FIELDS);
+  const ticketId = enqueueCreate(device.sync, 'tickets', TICKET_FIELDS);
   writes.addComment(ticketId, 'Fan ordered');
   writes.addCost(ticketId, {
     description: 'Fan',
@@ -117,8 +118,11 @@ test('a rejection blocks what depends on its record, and nothing else', async ()
   const {writes} = device.sync;
   server.faults.refuseRequest('POST /sites', 'validation_failed');
 
-  const siteId = writes.createRecord('sites', SITE_FIELDS);
-  const ticketId = writes.createRecord('tickets', {...TICKET_FIELDS, siteId});
+  const siteId = enqueueCreate(device.sync, 'sites', SITE_FIELDS);
+  const ticketId = enqueueCreate(device.sync, 'tickets', {
+    ...TICKET_FIELDS,
+    siteId,
+  });
   writes.addComment(ticketId, 'Blocked by a blocked create');
   writes.addComment(ticket.id, 'Unrelated');
   await flushPromises();
@@ -150,7 +154,7 @@ test('a Close waits for the ticket’s earlier uploads only', async () => {
 test('an upload may start once its parent’s create is accepted', async () => {
   const {device} = await startScenario();
 
-  const ticketId = device.sync.writes.createRecord('tickets', TICKET_FIELDS);
+  const ticketId = enqueueCreate(device.sync, 'tickets', TICKET_FIELDS);
   const upload = {id: 'photo', parentId: ticketId};
   expect(device.sync.canStartUpload(upload)).toBe(false);
 

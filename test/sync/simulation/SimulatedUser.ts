@@ -18,6 +18,7 @@ import {
 import type {TextDraftName} from '../../../src/sync/editing/ticketWrites';
 import {getInvolvedIds} from '../../../src/sync/outbox/dependencies';
 import type {RecordReference} from '../../../src/sync/outbox/Mutation';
+import {enqueueCreate} from '../enqueueCreate';
 import type {SyncDevice} from '../SyncDevice';
 import type {InvariantChecker} from './InvariantChecker';
 import {selectItem} from './schedule';
@@ -106,7 +107,7 @@ export class SimulatedUser {
 
   correctRecord({resource, recordId}: RecordReference): void {
     const editor = this.openEditor(resource, recordId);
-    this.sync.writes.createRecord('sites', {
+    enqueueCreate(this.sync, 'sites', {
       name: 'Annex',
       code: 'ANX',
       city: null,
