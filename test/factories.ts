@@ -1,6 +1,7 @@
 import {randomUUID} from 'node:crypto';
 
 import type {Schemas, User} from '../src/api/types';
+import type {Upload} from '../src/domain/files';
 
 export const SERVER_URL = 'https://desk.example.test';
 export const WORKSPACE_ID = '00000000-0000-4000-8000-0000000000a1';
@@ -204,3 +205,19 @@ export const buildInvitation = defineFactory<'Invitation'>(() => ({
   createdAt: getTimestamp(),
   expiresAt: new Date(Date.now() + INVITATION_LIFETIME_MS).toISOString(),
 }));
+
+/** A failed upload stays as it is until the user acts. */
+export function buildFailedUpload(ticketId: string): Upload {
+  return {
+    id: randomUUID(),
+    parentType: 'ticket',
+    parentId: ticketId,
+    kind: 'image',
+    fileName: 'rack.jpg',
+    mimeType: 'image/jpeg',
+    sizeBytes: 1000,
+    state: {status: 'failed', failure: 'offline', percent: 0},
+    needsCompression: false,
+    hasStarted: false,
+  };
+}

@@ -43,6 +43,8 @@ export function createWorkspaceRuntime({
       listUploads: uploadStore.listUploads,
       subscribe: uploadStore.stateStore.subscribe,
       discardUploads,
+      moveUploads: (parentId, newParentId) =>
+        files.uploads.moveUploads(parentId, newParentId),
     },
     onPullComplete: () => void files.prefetchThumbnails(),
   });

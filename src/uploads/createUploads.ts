@@ -1,7 +1,7 @@
 import type {ApiClient} from '../api/client';
 import {deleteFile} from '../api/files';
 import {hasFailed} from '../domain/files';
-import type {Upload} from '../domain/files';
+import type {Upload, UploadState} from '../domain/files';
 import type {PlatformServices} from '../platform/PlatformServices';
 import {selectIsOnline} from '../stores/connectionStore';
 import type {ConnectionStore} from '../stores/connectionStore';
@@ -24,6 +24,8 @@ export interface Uploads
   getLocalPath: (upload: Upload) => string;
   /** Does nothing unless the upload has failed. */
   retryUpload: (uploadId: string) => void;
+  /** Gives the uploads of a deleted parent to `newParentId`, and starts them again. */
+  moveUploads: (parentId: string, newParentId: string) => void;
   /** Cancels the upload and deletes its bytes, on the device and on the server. */
   discardUpload: (uploadId: string) => Promise<void>;
   start: () => void;
@@ -38,6 +40,10 @@ interface UploadsOptions {
   downloads: DownloadCache;
   parents: FileParents;
   stopSignal: AbortSignal;
+}
+
+function getRestartState({needsCompression}: Upload): UploadState {
+  return {status: needsCompression ? 'compressing' : 'waiting'};
 }
 
 export function createUploads(options: UploadsOptions): Uploads {
@@ -73,9 +79,19 @@ export function createUploads(options: UploadsOptions): Uploads {
   function retryUpload(uploadId: string): void {
     const upload = findUpload(uploadId);
     if (upload && hasFailed(upload)) {
-      store.updateUpload(uploadId, {
-        state: {status: upload.needsCompression ? 'compressing' : 'waiting'},
-      });
+      store.updateUpload(uploadId, {state: getRestartState(upload)});
+    }
+  }
+
+  function moveUploads(parentId: string, newParentId: string): void {
+    for (const upload of listUploads()) {
+      if (upload.parentId === parentId) {
+        runner.abortTask(upload.id);
+        store.updateUpload(upload.id, {
+          parentId: newParentId,
+          state: getRestartState(upload),
+        });
+      }
     }
   }
 
@@ -112,6 +128,7 @@ export function createUploads(options: UploadsOptions): Uploads {
     findUpload,
     getLocalPath: localCopies.getPath,
     retryUpload,
+    moveUploads,
     discardUpload,
     start,
   };

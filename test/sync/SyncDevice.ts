@@ -1,60 +1,64 @@
 import {setImmediate} from 'node:timers/promises';
 
-import {createStore} from 'zustand';
-
 import {createApiClient} from '../../src/api/client';
 import type {User} from '../../src/api/types';
-import type {KeyValueStore} from '../../src/platform/PlatformServices';
+import type {Upload} from '../../src/domain/files';
+import {createWorkspaceRuntime} from '../../src/runtime/createWorkspaceRuntime';
+import type {WorkspaceRuntime} from '../../src/runtime/createWorkspaceRuntime';
 import {createConnectionStore} from '../../src/stores/connectionStore';
-import {createSync} from '../../src/sync/createSync';
-import type {Sync} from '../../src/sync/createSync';
 import {findConflict} from '../../src/sync/editing/findConflict';
 import type {Conflict} from '../../src/sync/editing/findConflict';
 import type {Mutation} from '../../src/sync/outbox/Mutation';
 import {listRecordMutations} from '../../src/sync/outbox/outboxStore';
-import type {PendingUpload} from '../../src/sync/PendingUploads';
 import {ownerUser, SERVER_URL, WORKSPACE_ID} from '../factories';
 import {createAdapter} from '../fakeServer/createAdapter';
 import type {Transport} from '../fakeServer/createAdapter';
 import type {FakeServer} from '../fakeServer/FakeServer';
+import {createFakeServices} from '../fakeServices/createFakeServices';
+import type {FakeServices} from '../fakeServices/createFakeServices';
 import {createFakeStore} from '../fakeServices/FakeKeyValueStorage';
-import {FakeNetwork} from '../fakeServices/FakeNetwork';
+import type {FakeNetwork} from '../fakeServices/FakeNetwork';
+import {FakeProcess} from './FakeProcess';
 
 /** Runs everything that waits for neither a timer nor a delayed request. It works with fake timers. */
 export function flushPromises(): Promise<void> {
   return setImmediate();
 }
 
-/** The real synchronization code of one device, without screens, on the fake server. */
+/** The real synchronization and upload code of one device, without screens, on the fake server. */
 export class SyncDevice {
   readonly user: User;
+  readonly services: FakeServices;
   readonly network: FakeNetwork;
   readonly connectionStore = createConnectionStore();
-  readonly uploadStore = createStore(() => ({uploads: [] as PendingUpload[]}));
   readonly storage = {
-    cacheStore: this.createCrashableStore(),
-    durableStore: this.createCrashableStore(),
+    cacheStore: createFakeStore(),
+    durableStore: createFakeStore(),
   };
   hasLostAccess = false;
-  sync: Sync;
+  sync!: WorkspaceRuntime;
+  private process!: FakeProcess;
   private readonly server: FakeServer;
   private readonly transport: Transport;
-  private remainingWriteCount = Infinity;
 
   constructor(server: FakeServer, user = ownerUser, transport?: Transport) {
     this.server = server;
     this.user = user;
-    this.network = new FakeNetwork(server);
+    this.services = createFakeServices(server, user);
+    this.network = this.services.connectivity;
     this.transport = transport ?? this.network.sendRequest;
     this.network.subscribe(isConnected =>
       this.connectionStore.setState({isConnected}),
     );
-    this.sync = this.createProcess();
-    this.sync.start();
+    this.startProcess();
   }
 
   get mutations(): Mutation[] {
     return this.sync.outbox.getState().mutations;
+  }
+
+  get uploads(): Upload[] {
+    return this.sync.uploads.listUploads();
   }
 
   get hasCrashed(): boolean {
@@ -68,16 +72,18 @@ export class SyncDevice {
     );
   }
 
-  /** Ends the process just before the storage write that follows the next `writeCount`. */
+  setUploads(uploads: Upload[]): void {
+    this.sync.uploads.stateStore.setState({uploads});
+  }
+
   crashAfterWrites(writeCount: number): void {
-    this.remainingWriteCount = writeCount;
+    this.process.crashAfterWrites(writeCount);
   }
 
   async restart(): Promise<void> {
     this.sync.stop();
-    this.remainingWriteCount = Infinity;
-    this.sync = this.createProcess();
-    this.sync.start();
+    this.crashAfterWrites(0);
+    this.startProcess();
     await flushPromises();
   }
 
@@ -86,9 +92,15 @@ export class SyncDevice {
     await flushPromises();
   }
 
-  private createProcess(): Sync {
+  private startProcess(): void {
+    const process = new FakeProcess(() => sync.stop());
     const tokenSource = this.server.createTokenSource(this.user);
-    const sync: Sync = createSync({
+    const sync: WorkspaceRuntime = createWorkspaceRuntime({
+      services: {
+        ...this.services,
+        openSocket: options => this.network.openSocket(options),
+        fileSystem: process.wrapFileSystem(this.services.fileSystem),
+      },
       workspaceId: WORKSPACE_ID,
       userId: this.user.id,
       client: createApiClient({
@@ -101,38 +113,21 @@ export class SyncDevice {
           this.connectionStore.setState({isServerReachable}),
       }),
       tokenSource,
-      openSocket: options => this.network.openSocket(options),
       connectionStore: this.connectionStore,
-      storage: this.storage,
-      pendingUploads: {
-        listUploads: () => this.uploadStore.getState().uploads,
-        discardUploads: discardedId =>
-          this.uploadStore.setState(({uploads}) => ({
-            uploads: uploads.filter(({parentId}) => parentId !== discardedId),
-          })),
-        subscribe: this.uploadStore.subscribe,
+      storage: {
+        cacheStore: process.wrapStore(this.storage.cacheStore),
+        durableStore: process.wrapStore(this.storage.durableStore),
+        uploadDirectory: '/durable/uploads',
+        downloadDirectory: '/cache/downloads',
       },
       onAccessLost: () => {
         this.hasLostAccess = true;
       },
       onWorkspaceSettings: () => {},
     });
-    return sync;
-  }
-
-  private createCrashableStore(): KeyValueStore {
-    const store = createFakeStore();
-    const writeOrCrash = (write: () => void): void => {
-      this.remainingWriteCount -= 1;
-      return this.remainingWriteCount < 0 ? this.sync.stop() : write();
-    };
-    return {
-      ...store,
-      setString: (key, value) =>
-        writeOrCrash(() => store.setString(key, value)),
-      removeKey: key => writeOrCrash(() => store.removeKey(key)),
-      clearAll: () => writeOrCrash(store.clearAll),
-    };
+    this.process = process;
+    this.sync = sync;
+    sync.start();
   }
 }
 

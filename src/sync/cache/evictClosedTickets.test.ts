@@ -1,5 +1,6 @@
 import {milliseconds} from 'date-fns/milliseconds';
 
+import {buildFailedUpload} from '../../../test/factories';
 import {startScenario, ticket} from '../../../test/sync/startScenario';
 import type {SyncDevice} from '../../../test/sync/SyncDevice';
 
@@ -48,7 +49,7 @@ test('keeps a closed ticket that a mutation refers to', async () => {
 
 test('keeps a closed ticket that an upload refers to', async () => {
   const device = await startWithClosedTicket();
-  device.uploadStore.setState({uploads: [{id: 'photo', parentId: ticket.id}]});
+  device.setUploads([buildFailedUpload(ticket.id)]);
 
   expect(await countTicketsAfter(device, 31)).toBe(1);
 });

@@ -1,4 +1,4 @@
-import {ownerUser} from '../../../test/factories';
+import {buildFailedUpload, ownerUser} from '../../../test/factories';
 import {enqueueCreate} from '../../../test/sync/enqueueCreate';
 import {
   SITE_FIELDS,
@@ -147,11 +147,9 @@ test('two stacked editors for a new ticket create two tickets', async () => {
 test('discarding a new record’s draft discards its uploads', async () => {
   const {device} = await startScenario();
   const session = openEditSession(device.sync, 'tickets');
-  device.uploadStore.setState({
-    uploads: [{id: 'photo', parentId: session.recordId}],
-  });
+  device.setUploads([buildFailedUpload(session.recordId)]);
 
   session.discardDraft();
 
-  expect(device.uploadStore.getState().uploads).toEqual([]);
+  expect(device.uploads).toEqual([]);
 });

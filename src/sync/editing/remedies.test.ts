@@ -1,3 +1,5 @@
+import {buildFailedUpload} from '../../../test/factories';
+import {queuePhoto} from '../../../test/pickers';
 import {enqueueCreate} from '../../../test/sync/enqueueCreate';
 import {
   asset,
@@ -90,19 +92,12 @@ test('discarding a create discards its dependents and their uploads, and nothing
   });
   writes.addComment(ticketId, 'Depends on the new ticket');
   writes.addComment(ticket.id, 'Unrelated');
-  device.uploadStore.setState({
-    uploads: [
-      {id: 'dependent', parentId: ticketId},
-      {id: 'unrelated', parentId: ticket.id},
-    ],
-  });
+  device.setUploads([ticketId, ticket.id].map(buildFailedUpload));
 
   discardMutation(device.sync, device.mutations[0]!.id);
 
   expect(device.mutations).toMatchObject([{fields: {body: 'Unrelated'}}]);
-  expect(device.uploadStore.getState().uploads).toMatchObject([
-    {id: 'unrelated'},
-  ]);
+  expect(device.uploads).toMatchObject([{parentId: ticket.id}]);
 });
 
 test('a mutation whose request is on its way cannot be discarded', async () => {
@@ -146,6 +141,26 @@ test('a waiting ticket is linked to the asset that was created again', async () 
   expect(device.mutations).toEqual([]);
   expect(server.workspace.listRecords('assets')).toMatchObject([
     {id: getServerTicket().assetId},
+  ]);
+});
+
+test('an unsent document goes to the asset that was created again', async () => {
+  const {server, device, otherClient} = await startScenario();
+  await device.setConnected(false);
+  device.sync.writes.editRecord('assets', asset.id, {notes: 'Fan replaced'});
+  queuePhoto(device.services, 'label.jpg');
+  await device.sync.uploads.selectFiles(
+    {parentType: 'asset', parentId: asset.id},
+    'camera',
+  );
+  await otherClient.delete(`/assets/${asset.id}`);
+  await device.setConnected(true);
+
+  recreateRecord(device.sync, device.mutations[0]!);
+  await flushPromises();
+
+  expect(server.workspace.listRecords('assets')).toMatchObject([
+    {files: [{fileName: 'label.jpg'}]},
   ]);
 });
 

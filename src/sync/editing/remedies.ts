@@ -85,7 +85,7 @@ function replaceReferences(
   return {...mutation, fields};
 }
 
-/** Replaces the pending edits of a record that someone else has deleted with the create of a copy. */
+/** Replaces the pending edits of a record that someone else has deleted with the create of a copy, which also gets its uploads. */
 export function recreateRecord(context: SyncContext, rejected: Mutation): void {
   const create = createMutation(
     {resource: rejected.resource, recordId: generateUuid()},
@@ -97,6 +97,7 @@ export function recreateRecord(context: SyncContext, rejected: Mutation): void {
     }
     return mutation.id === rejected.id ? create : [];
   });
+  context.pendingUploads.moveUploads(rejected.recordId, create.recordId);
 }
 
 /** False while a request for `mutation` may be on its way. */

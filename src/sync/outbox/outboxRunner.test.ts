@@ -1,3 +1,4 @@
+import {buildFailedUpload} from '../../../test/factories';
 import {enqueueCreate} from '../../../test/sync/enqueueCreate';
 import {
   SITE_FIELDS,
@@ -137,15 +138,15 @@ test('a rejection blocks what depends on its record, and nothing else', async ()
 
 test('a Close waits for the ticket’s earlier uploads only', async () => {
   const {device, getServerTicket} = await startScenario();
-  const earlierUpload = {id: 'earlier', parentId: ticket.id};
-  const laterUpload = {id: 'later', parentId: ticket.id};
-  device.uploadStore.setState({uploads: [earlierUpload]});
+  const earlierUpload = buildFailedUpload(ticket.id);
+  const laterUpload = buildFailedUpload(ticket.id);
+  device.setUploads([earlierUpload]);
   device.sync.writes.closeTicket(ticket.id, 'Replaced fan');
-  device.uploadStore.setState({uploads: [earlierUpload, laterUpload]});
+  device.setUploads([earlierUpload, laterUpload]);
   await flushPromises();
   expect(getServerTicket().status).toBe('open');
 
-  device.uploadStore.setState({uploads: [laterUpload]});
+  device.setUploads([laterUpload]);
   await flushPromises();
 
   expect(getServerTicket().status).toBe('closed');
