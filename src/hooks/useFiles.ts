@@ -2,6 +2,7 @@ import {useMemo, useSyncExternalStore} from 'react';
 
 import {getParentResource, mergeFiles} from '../domain/files';
 import type {FileParent, ListedFile} from '../domain/files';
+import {needsReopen} from '../sync/needsReopen';
 import {useRecord} from './useRecords';
 import {useWorkspaceRuntime} from './useRuntime';
 import {useUploads} from './useUploads';
@@ -19,4 +20,11 @@ export function useFiles(parent: FileParent): ListedFile[] {
 
 export function useIsParentClosed({parentId}: FileParent): boolean {
   return useRecord('tickets', parentId)?.status === 'closed';
+}
+
+export function useParentNeedsReopen({parentId}: FileParent): boolean {
+  const runtime = useWorkspaceRuntime();
+  return useSyncExternalStore(runtime.records.subscribe, () =>
+    needsReopen(runtime, parentId),
+  );
 }

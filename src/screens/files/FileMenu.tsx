@@ -6,7 +6,7 @@ import type {SheetProps} from '../../components/sheets/useSheetPresence';
 import {getViewerType, isUpload} from '../../domain/files';
 import type {ListedFile} from '../../domain/files';
 import {useFileActions} from '../../hooks/useFileActions';
-import {useIsParentClosed} from '../../hooks/useFiles';
+import {useParentNeedsReopen} from '../../hooks/useFiles';
 import {useUploadRetry} from '../../hooks/useUploadRetry';
 import {useFileCommands} from './useFileCommands';
 import {useFileDetails} from './useFileDetails';
@@ -19,14 +19,14 @@ interface Props extends SheetProps {
 export function FileMenu({file, onDelete, ...sheetProps}: Props): ReactElement {
   const {openFile} = useFileActions();
   const {retryUploads, reopenAndRetry} = useUploadRetry();
-  const isParentClosed = useIsParentClosed(file);
+  const needsReopen = useParentNeedsReopen(file);
   const details = useFileDetails(file);
   const commands = useFileCommands(file, onDelete);
   const items: MenuItem[] = [];
 
   if (isUpload(file) && file.state.status === 'failed') {
     items.push(
-      isParentClosed && file.state.failure === 'ticket_closed'
+      needsReopen && file.state.failure === 'ticket_closed'
         ? {
             icon: 'restore',
             label: 'Reopen and retry',

@@ -16,12 +16,12 @@ import {
   TICKET_FIELDS,
 } from '../../../test/sync/startScenario';
 import type {ApiClient} from '../../api/client';
-import type {Sync} from '../../sync/createSync';
+import type {WorkspaceRuntime} from '../../runtime/createWorkspaceRuntime';
 import {openEditSession} from '../../sync/editing/editSession';
 
 /** Makes changes offline and opens Pending changes. The device reconnects only after `changeOnServer`. */
 async function openPendingChanges(
-  changeOffline: (sync: Sync) => unknown,
+  changeOffline: (workspace: WorkspaceRuntime) => unknown,
   changeOnServer?: (otherClient: ApiClient) => Promise<unknown>,
 ): Promise<FakeServer> {
   const server = new FakeServer({
@@ -32,7 +32,8 @@ async function openPendingChanges(
   const services = createFakeServices(server);
   const {runtime, workspace} = await startRuntime(server, services);
   services.connectivity.setConnected(false);
-  changeOffline(workspace);
+  queuePhoto(services);
+  await changeOffline(workspace);
   runtime.stop();
   await changeOnServer?.(server.createClient(adminUser));
   services.connectivity.setConnected(changeOnServer !== undefined);
@@ -191,4 +192,32 @@ test('a cost draft leads to its ticket, whose cost form holds it', async () => {
   await pressButton('Add cost');
 
   expect(await screen.findByDisplayValue('Patch cable')).toBeOnTheScreen();
+});
+
+test('offers Reopen for a refused photo, also with a Close and a Reopen waiting for it', async () => {
+  const server = await openPendingChanges(
+    async ({uploads, writes}) => {
+      await uploads.selectFiles(
+        {parentType: 'ticket', parentId: ticket.id},
+        'camera',
+      );
+      writes.closeTicket(ticket.id, 'Cleaned the tray');
+      writes.reopenTicket(ticket.id);
+    },
+    otherClient =>
+      otherClient.post(`/tickets/${ticket.id}/close`, {
+        version: 1,
+        resolution: 'Replaced roller',
+      }),
+  );
+  await pressButton('Retry failed upload of rack.jpg');
+  await pressButton('Review failed upload of rack.jpg');
+
+  await pressButton('Reopen and retry');
+
+  await waitFor(() =>
+    expect(server.workspace.getRecord('tickets', ticket.id).files).toHaveLength(
+      1,
+    ),
+  );
 });

@@ -7,6 +7,7 @@ import type {FakeServer} from '../../fakeServer/FakeServer';
 import {handleRequest} from '../../fakeServer/handleRequest';
 import type {FakeRequest, FakeResponse} from '../../fakeServer/http';
 import type {SyncDevice} from '../SyncDevice';
+import {PhotoChecker} from './PhotoChecker';
 import {TEXT_FIELDS} from './seed';
 
 const RESOURCES = [...Object.keys(TEXT_FIELDS), 'members'] as Resource[];
@@ -18,6 +19,7 @@ function listTokens(value: unknown): string[] {
 
 /** Observes the users and the server, and throws when an invariant of the synchronization is violated. */
 export class InvariantChecker {
+  readonly photos: PhotoChecker;
   private readonly server: FakeServer;
   private tokenCount = 0;
   private readonly requiredTokens = new Set<string>();
@@ -34,6 +36,7 @@ export class InvariantChecker {
 
   constructor(server: FakeServer) {
     this.server = server;
+    this.photos = new PhotoChecker(server.workspace);
   }
 
   /** The token has to reach the server, unless `waiveTokens` releases it. */
@@ -78,6 +81,7 @@ export class InvariantChecker {
     }
     if (workspace.revision > previousRevision) {
       this.checkWrite(userId, recordId, body, previousRecord ?? {});
+      this.photos.checkServerFiles();
     }
     return response;
   }

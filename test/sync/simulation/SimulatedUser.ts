@@ -149,14 +149,20 @@ export class SimulatedUser {
   }
 
   addCost(ticketId: string): void {
-    this.typeToken(null, description =>
-      this.sync.writes.addCost(ticketId, {
-        description,
-        quantity: '1',
-        unitPrice: '5.00',
-        currency: 'EUR',
-      }),
-    );
+    const {drafts, writes} = this.sync;
+    const getValues = () =>
+      findDraft(drafts, getDraftKey('cost', ticketId))?.values;
+    if (!getValues()) {
+      this.typeToken(null, description =>
+        writes.storeCostDraft(ticketId, {description}),
+      );
+    }
+    writes.addCost(ticketId, {
+      description: String(getValues()?.description),
+      quantity: '1',
+      unitPrice: '5.00',
+      currency: 'EUR',
+    });
   }
 
   changeStatus(ticketId: string): void {
@@ -189,6 +195,8 @@ export class SimulatedUser {
       const formName = getFormName(draft);
       if (formName === 'comment' || formName === 'resolution') {
         this.submitText(formName, draft.recordId);
+      } else if (formName === 'cost') {
+        this.addCost(draft.recordId);
       } else if (hasFields(draft.values)) {
         this.openEditor(
           formName,

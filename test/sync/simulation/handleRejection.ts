@@ -19,7 +19,7 @@ export const CHOICES = ['keepMine', 'reload', 'undoReload', 'discard'] as const;
 type Choice = (typeof CHOICES)[number];
 
 function discardChange(
-  {sync, checker}: SimulatedUser,
+  {sync, device, checker}: SimulatedUser,
   rejected: Mutation,
 ): void {
   const {dependents, abandonedIds} = getDiscardScope(sync, rejected);
@@ -32,6 +32,9 @@ function discardChange(
     ),
     drafts.map(({values}) => values),
   ]);
+  checker.photos.waivePhotos(
+    device.uploads.filter(({parentId}) => abandonedIds.includes(parentId)),
+  );
   discardMutation(sync, rejected.id);
 }
 

@@ -6,6 +6,7 @@ import {flushPromises, SyncDevice} from '../SyncDevice';
 import {CHOICES, handleRejection} from './handleRejection';
 import {InvariantChecker} from './InvariantChecker';
 import {ManualTransport} from './ManualTransport';
+import {discardUpload, retryUploads, takePhoto} from './photoActions';
 import {selectItem} from './schedule';
 import type {Step, StepName} from './schedule';
 import {SEED_RECORDS} from './seed';
@@ -56,6 +57,7 @@ function getStepActions(
     device.mutations.filter(({rejection}) => rejection),
     targetIndex,
   );
+  const upload = selectItem(device.uploads, targetIndex);
   return {
     openEditor: () =>
       user.openEditor(resource, user.selectRecordId(resource, targetIndex)),
@@ -66,6 +68,9 @@ function getStepActions(
     typeText: () => ticketId && user.typeText(draftName, ticketId),
     submitText: () => ticketId && user.submitText(draftName, ticketId),
     addCost: () => ticketId && user.addCost(ticketId),
+    takePhoto: () => takePhoto(user, step),
+    retryUploads: () => retryUploads(user),
+    discardUpload: () => upload && discardUpload(user, upload),
     changeStatus: () => ticketId && user.changeStatus(ticketId),
     deleteRecord: () => user.deleteRecord(step),
     handleRejection: () =>
@@ -123,7 +128,7 @@ async function finishStep({user}: Client): Promise<void> {
   user.checker.checkDeletions(user.device);
 }
 
-/** On a reliable network, saves every draft and remedies every rejection without giving up any text. */
+/** On a reliable network, saves every draft and remedies every failure without giving up a text or a photo. */
 async function sendRemainingWork(client: Client): Promise<void> {
   const {user} = client;
   const {device} = user;
@@ -133,7 +138,8 @@ async function sendRemainingWork(client: Client): Promise<void> {
   user.saveAllDrafts();
   for (
     let round = 0;
-    round < MAX_FINAL_ROUND_COUNT && device.mutations.length > 0;
+    round < MAX_FINAL_ROUND_COUNT &&
+    device.mutations.length + device.uploads.length > 0;
     round++
   ) {
     waiveReplacedValues(user);
@@ -144,6 +150,7 @@ async function sendRemainingWork(client: Client): Promise<void> {
         !('fields' in rejected);
       handleRejection(user, rejected, isRedundant ? 'discard' : 'keepMine');
     }
+    retryUploads(user);
     await answerAllRequests(client);
   }
 }
@@ -162,11 +169,16 @@ export async function runSchedule(steps: Step[]): Promise<void> {
     for (const step of steps) {
       await runStep(clients[step.deviceIndex], step);
       await Promise.all(clients.map(finishStep));
+      checker.photos.checkLocalCopies();
     }
     await sendRemainingWork(clients[0]);
     await sendRemainingWork(clients[1]);
     await answerAllRequests(clients[0]);
-    clients.forEach(({user}) => checker.checkFinalState(user.device));
+    checker.photos.checkLocalCopies();
+    for (const {user} of clients) {
+      checker.checkFinalState(user.device);
+      checker.photos.checkFinalState(user.device);
+    }
   } finally {
     clients.forEach(({user}) => user.sync.stop());
     jest.clearAllTimers();
