@@ -73,8 +73,9 @@ export const scheduleArbitrary: fc.Arbitrary<Step[]> = fc.array(
     targetIndex: fc.nat(11),
     optionIndex: fc.nat(11),
     crashAfterWriteCount: fc.oneof(
-      {arbitrary: fc.constant(null), weight: 9},
-      {arbitrary: fc.nat(5), weight: 1},
+      {arbitrary: fc.constant(null), weight: 6},
+      // Taking and compressing a photo is the step with the most writes.
+      {arbitrary: fc.nat(9), weight: 1},
     ),
   }),
   {maxLength: 120, size: 'max'},
