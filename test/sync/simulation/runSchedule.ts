@@ -182,5 +182,7 @@ export async function runSchedule(steps: Step[]): Promise<void> {
   } finally {
     clients.forEach(({user}) => user.sync.stop());
     jest.clearAllTimers();
+    // The recorded calls of the AppState mock would retain each schedule's runtimes.
+    jest.clearAllMocks();
   }
 }
