@@ -98,7 +98,8 @@ func (h *handler) requireMembership(c fiber.Ctx) error {
 	if len(actor.IdempotencyKey) > maxIdempotencyKeyBytes {
 		return apperror.NewFieldError(idempotencyKeyHeader, fmt.Sprint("max=", maxIdempotencyKeyBytes))
 	}
-	if actor.IdempotencyKey != "" {
+	// A PUT is repeatable without a stored key, so a chunk's body is not hashed.
+	if actor.IdempotencyKey != "" && c.Method() != fiber.MethodPut {
 		actor.RequestHash = hashRequest(c)
 	}
 	c.SetContext(context.WithValue(ctx, actorContextKey{}, actor))
