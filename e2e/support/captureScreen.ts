@@ -8,7 +8,7 @@ import {findInaccessibleControls} from './accessibility';
 const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../screenshots');
 const TRANSITION_DURATION_MS = 500;
 
-const DISPLAYS = [
+export const DISPLAYS = [
   {name: 'phone', width: 390, height: 844, insets: {top: 47, bottom: 34}},
   {name: 'small', width: 320, height: 640, insets: {top: 24, bottom: 0}},
   {name: 'tablet', width: 1180, height: 820, insets: {top: 24, bottom: 20}},
@@ -43,7 +43,7 @@ function selectVariants(): typeof VARIANTS {
   return variants;
 }
 
-async function emulateDisplay(
+export async function emulateDisplay(
   page: Page,
   session: CDPSession,
   {width, height, insets}: Display,

@@ -1,4 +1,4 @@
-import {useEffect, useState} from 'react';
+import {useEffect} from 'react';
 import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import ActionSheet from 'react-native-actions-sheet';
@@ -40,10 +40,6 @@ export function BottomSheet({
 }: Props): ReactElement {
   const colors = useThemeColors();
   const {key, ...bindings} = useSheetPresence(sheetProps);
-  // ActionSheet positions itself only when its own size changes, which a rotation
-  // need not cause. So each layout of the window alters the padding by one unit.
-  const [windowLayoutCount, setWindowLayoutCount] = useState(0);
-  const paddingBottom = spacing.card + (windowLayoutCount % 2);
   const {recordTap, runUnlessDoubleTap} = useDoubleTapGuard();
 
   useEffect(() => {
@@ -58,12 +54,6 @@ export function BottomSheet({
       {...bindings}
       gestureEnabled
       disableElevation
-      ExtraOverlayComponent={
-        <View
-          onLayout={() => setWindowLayoutCount(count => count + 1)}
-          style={styles.windowOverlay}
-        />
-      }
       overlayColor={colors.backdrop}
       defaultOverlayOpacity={1}
       backdropProps={{
@@ -76,9 +66,7 @@ export function BottomSheet({
         ...sheetStyles.surface,
         backgroundColor: colors.surface,
       }}>
-      <View
-        onAccessibilityEscape={sheetProps.onDismiss}
-        style={[styles.body, {paddingBottom}]}>
+      <View onAccessibilityEscape={sheetProps.onDismiss} style={styles.body}>
         <SheetLayout
           isScrollable={isScrollable}
           heading={
@@ -101,6 +89,6 @@ const styles = StyleSheet.create({
     flexShrink: 1,
     gap: spacing.field,
     paddingTop: spacing.field,
+    paddingBottom: spacing.card,
   },
-  windowOverlay: {...StyleSheet.absoluteFill, pointerEvents: 'none'},
 });
