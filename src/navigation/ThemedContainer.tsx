@@ -1,10 +1,14 @@
-import {NavigationContainer} from '@react-navigation/native';
+import {
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
 import {useMemo} from 'react';
 import type {ReactElement, ReactNode} from 'react';
 import {useTheme} from 'react-native-paper';
 
 import {createNavigationTheme} from '../config/theme';
 import type {DeskroverTheme} from '../config/theme';
+import {DoubleTapBoundary} from './DoubleTapBoundary';
 
 export function ThemedContainer({
   children,
@@ -13,5 +17,12 @@ export function ThemedContainer({
 }): ReactElement {
   const paperTheme = useTheme<DeskroverTheme>();
   const theme = useMemo(() => createNavigationTheme(paperTheme), [paperTheme]);
-  return <NavigationContainer theme={theme}>{children}</NavigationContainer>;
+  const navigationRef = useNavigationContainerRef();
+  return (
+    <NavigationContainer ref={navigationRef} theme={theme}>
+      <DoubleTapBoundary navigationRef={navigationRef}>
+        {children}
+      </DoubleTapBoundary>
+    </NavigationContainer>
+  );
 }

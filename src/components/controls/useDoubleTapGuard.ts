@@ -1,6 +1,6 @@
 import {useCallback, useRef} from 'react';
 
-const DOUBLE_TAP_INTERVAL_MS = 350;
+export const DOUBLE_TAP_INTERVAL_MS = 350;
 
 export interface DoubleTapGuard {
   recordTap: () => void;
