@@ -1,7 +1,11 @@
 import {screen} from '@testing-library/react-native';
 
 import {chooseOption, renderAssetList} from '../../test/assetSteps';
-import {fillField, pressButton} from '../../test/interactions';
+import {
+  doublePressButton,
+  fillField,
+  pressButton,
+} from '../../test/interactions';
 import {renderTicketDetail} from '../../test/renderTicketDetail';
 import {hasOpenSheet} from '../components/sheets/openSheetCount';
 
@@ -80,4 +84,14 @@ test('a double tap on "Save and add another" does not submit the next form', asy
   await pressButton('Save and add another');
 
   expect(screen.queryByText('Enter the inventory number.')).toBeNull();
+});
+
+test('two presses of Close before the next render leave only the editor', async () => {
+  await renderTicketDetail();
+  await pressButton('Edit');
+  freezeClock();
+
+  await doublePressButton('Close');
+
+  expect(screen.getByLabelText('Add comment')).toBeOnTheScreen();
 });

@@ -1,4 +1,3 @@
-import {useNavigation} from '@react-navigation/native';
 import {useContext} from 'react';
 import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
@@ -13,6 +12,7 @@ import {IconAction} from '../controls/IconAction';
 import type {IconActionProps} from '../controls/IconAction';
 import {HeaderSurface} from './HeaderSurface';
 import {PaneContext} from './panes';
+import {useGoBack} from './useGoBack';
 
 const LEADING_BUTTONS = {
   back: {icon: 'arrow-left', label: 'Back'},
@@ -34,18 +34,14 @@ export function ScreenHeader({
   actions,
   headerContent,
 }: ScreenHeaderProps): ReactElement {
-  const navigation = useNavigation();
+  const goBack = useGoBack();
   const isInDetailPane = useContext(PaneContext) === 'detail';
   const leadingButton = isInDetailPane ? undefined : LEADING_BUTTONS[leading];
   return (
     <HeaderSurface>
       <View style={[styles.row, isInDetailPane && styles.paneRow]}>
         {leadingButton && (
-          <IconAction
-            {...leadingButton}
-            color="onHeader"
-            onPress={navigation.goBack}
-          />
+          <IconAction {...leadingButton} color="onHeader" onPress={goBack} />
         )}
         {title !== undefined && (
           <Typography

@@ -4,12 +4,12 @@ import {StyleSheet, View} from 'react-native';
 import {Typography} from '../../../components/content/Typography';
 import {IconAction} from '../../../components/controls/IconAction';
 import {useIsLandscapePhone} from '../../../components/layout/panes';
+import {useGoBack} from '../../../components/layout/useGoBack';
 import {useScreenInsets} from '../../../components/layout/useScreenInsets';
 import {SnackbarOutlet} from '../../../components/states/SnackbarOutlet';
 import {spacing} from '../../../config/metrics';
 import {useThemeColors} from '../../../config/theme';
 import type {ListedFile} from '../../../domain/files';
-import {useWorkspaceNavigation} from '../../../navigation/useWorkspaceNavigation';
 import {ViewerActions} from './ViewerActions';
 import {ViewerCaption} from './ViewerCaption';
 
@@ -32,7 +32,7 @@ export function ViewerFrame({
 }: Props): ReactElement {
   const colors = useThemeColors();
   const insets = useScreenInsets();
-  const navigation = useWorkspaceNavigation();
+  const goBack = useGoBack();
   const isLandscapePhone = useIsLandscapePhone();
   const caption = file && <ViewerCaption file={file} />;
   return (
@@ -51,7 +51,7 @@ export function ViewerFrame({
           icon="close"
           label="Close viewer"
           color="onViewer"
-          onPress={navigation.goBack}
+          onPress={goBack}
         />
         <Typography
           role="heading"
@@ -70,9 +70,7 @@ export function ViewerFrame({
         {file && (
           <ViewerActions
             file={file}
-            onDeletionStart={
-              closesAfterDeletion ? navigation.goBack : undefined
-            }
+            onDeletionStart={closesAfterDeletion ? goBack : undefined}
           />
         )}
       </View>
