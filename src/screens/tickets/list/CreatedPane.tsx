@@ -1,8 +1,9 @@
 import {subDays} from 'date-fns/subDays';
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {ScrollView} from 'react-native-actions-sheet';
 
-import {SingleChoiceList} from '../../../components/controls/SingleChoiceList';
+import {OptionItem} from '../../../components/controls/OptionItem';
 import {DateRangeField} from '../../../components/forms/DateRangeField';
 import {spacing} from '../../../config/metrics';
 import {toDateOnly} from '../../../domain/dateOnly';
@@ -20,27 +21,34 @@ export function CreatedPane({
   updateView,
 }: TicketListViewState): ReactElement {
   const currentTime = useCurrentTime();
-  const options = RECENT_PERIODS.map(({label, dayCount}) => ({
-    label,
-    value: toDateOnly(subDays(currentTime, dayCount - 1)),
-  }));
+  const options = [
+    {label: 'Any time', startDate: null},
+    ...RECENT_PERIODS.map(({label, dayCount}) => ({
+      label,
+      startDate: toDateOnly(subDays(currentTime, dayCount - 1)),
+    })),
+  ];
   return (
-    <View style={styles.pane}>
-      <SingleChoiceList
-        emptyLabel="Any time"
-        options={options}
-        // No option has an end date, so a range with one selects none.
-        value={to === null ? from : 'custom'}
-        onChange={startDate => updateView({from: startDate, to: null})}
-      />
+    <ScrollView contentContainerStyle={styles.content}>
+      <View>
+        {options.map(({label, startDate}) => (
+          <OptionItem
+            key={label}
+            role="radio"
+            label={label}
+            isSelected={from === startDate && to === null}
+            onPress={() => updateView({from: startDate, to: null})}
+          />
+        ))}
+      </View>
       <DateRangeField
         label="Dates"
         placeholder="Choose"
         value={{from, to}}
         onChange={updateView}
       />
-    </View>
+    </ScrollView>
   );
 }
 
-const styles = StyleSheet.create({pane: {flexShrink: 1, gap: spacing.field}});
+const styles = StyleSheet.create({content: {gap: spacing.field}});
