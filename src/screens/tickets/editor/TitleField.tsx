@@ -7,11 +7,11 @@ import {IconAction} from '../../../components/controls/IconAction';
 import {TextLink} from '../../../components/controls/TextLink';
 import {TextField} from '../../../components/forms/TextField';
 import {useFormField} from '../../../components/forms/useFormField';
-import {TOUCH_TARGET_SIZE} from '../../../config/metrics';
+import {MAX_CONTENT_WIDTH, TOUCH_TARGET_SIZE} from '../../../config/metrics';
 import {SimilarTicketsPanel} from './SimilarTicketsPanel';
 
 /** A longer title, or a larger font, needs the width of the button's label. */
-const MAX_LENGTH_BESIDE_LABEL = 16;
+const MAX_LENGTH_BESIDE_LABEL = {narrow: 16, wide: 48};
 const MAX_FONT_SCALE_BESIDE_LABEL = 1.3;
 
 /** One line of text that wraps, so that a long title stays readable. */
@@ -19,9 +19,10 @@ export function TitleField({ticketId}: {ticketId: string}): ReactElement {
   const {value: title, onChange, error} = useFormField<string>('title');
   const comparedTitle = useDeferredValue(title);
   const [isPanelOpen, setIsPanelOpen] = useState(false);
-  const {fontScale} = useWindowDimensions();
+  const {width, fontScale} = useWindowDimensions();
+  const fieldSize = width < MAX_CONTENT_WIDTH ? 'narrow' : 'wide';
   const isLabelHidden =
-    title.length > MAX_LENGTH_BESIDE_LABEL ||
+    title.length > MAX_LENGTH_BESIDE_LABEL[fieldSize] ||
     fontScale > MAX_FONT_SCALE_BESIDE_LABEL;
   const findAction = {
     icon: 'text-search',
