@@ -5,7 +5,7 @@ import {expect, test} from './support/fixtures';
 import {getButton} from './support/tickets';
 
 const FOOTER_PADDING = 14;
-const [PHONE, SMALL_PHONE] = DISPLAYS;
+const [PHONE] = DISPLAYS;
 
 /** Returns the distance from the bottom of `element` to the bottom of the window. */
 function getBottomGap(element: Element): number {
@@ -70,7 +70,7 @@ test('a sheet follows a resize without sliding in from off screen', async ({
     return positions;
   });
 
-  await page.setViewportSize(SMALL_PHONE);
+  await page.setViewportSize({width: PHONE.width, height: 600});
   await expectAtWindowBottom(footerButton);
 
   // The old position can last until the sheet is measured.
