@@ -1,8 +1,12 @@
-import type {NavigationContainerRef} from '@react-navigation/native';
+import type {
+  NavigationContainerRef,
+  ParamListBase,
+} from '@react-navigation/native';
 import {useEffect, useRef, useState} from 'react';
 import type {ReactElement, ReactNode} from 'react';
 import {I18nManager, StyleSheet, View} from 'react-native';
 import type {GestureResponderEvent} from 'react-native';
+import {createStore, useStore} from 'zustand';
 
 import {DOUBLE_TAP_INTERVAL_MS} from '../components/controls/useDoubleTapGuard';
 import {TOUCH_TARGET_SIZE} from '../config/metrics';
@@ -18,7 +22,7 @@ interface Touch {
 }
 
 interface Props {
-  navigationRef: NavigationContainerRef<ReactNavigation.RootParamList>;
+  navigationRef: NavigationContainerRef<ParamListBase>;
   children: ReactNode;
 }
 
@@ -31,7 +35,11 @@ export function DoubleTapBoundary({
   children,
 }: Props): ReactElement {
   const lastTouch = useRef<Touch>(null);
-  const [coveredTouch, setCoveredTouch] = useState<Touch | null>(null);
+  // A store renders synchronously. A state update would add the overlay one task after the new screen.
+  const [store] = useState(() =>
+    createStore<{coveredTouch: Touch | null}>(() => ({coveredTouch: null})),
+  );
+  const {coveredTouch} = useStore(store);
 
   /** Returns false, which leaves the touch to the control under it. */
   function recordTouch({nativeEvent}: GestureResponderEvent): boolean {
@@ -54,10 +62,10 @@ export function DoubleTapBoundary({
           Date.now() - touch.startedAtMs <= MAX_NAVIGATION_DELAY_MS
         ) {
           lastTouch.current = null;
-          setCoveredTouch(touch);
+          store.setState({coveredTouch: touch});
         }
       }),
-    [navigationRef],
+    [navigationRef, store],
   );
 
   useEffect(() => {
@@ -65,11 +73,11 @@ export function DoubleTapBoundary({
       return undefined;
     }
     const timer = setTimeout(
-      () => setCoveredTouch(null),
+      () => store.setState({coveredTouch: null}),
       DOUBLE_TAP_INTERVAL_MS,
     );
     return () => clearTimeout(timer);
-  }, [coveredTouch]);
+  }, [coveredTouch, store]);
 
   // `pageX` counts from the left edge, and a right-to-left layout mirrors the `left` style.
   const leftEdge = I18nManager.isRTL ? 'end' : 'start';

@@ -2,6 +2,7 @@ import {
   NavigationContainer,
   useNavigationContainerRef,
 } from '@react-navigation/native';
+import type {ParamListBase} from '@react-navigation/native';
 import {useMemo} from 'react';
 import type {ReactElement, ReactNode} from 'react';
 import {useTheme} from 'react-native-paper';
@@ -17,7 +18,7 @@ export function ThemedContainer({
 }): ReactElement {
   const paperTheme = useTheme<DeskroverTheme>();
   const theme = useMemo(() => createNavigationTheme(paperTheme), [paperTheme]);
-  const navigationRef = useNavigationContainerRef();
+  const navigationRef = useNavigationContainerRef<ParamListBase>();
   return (
     <NavigationContainer ref={navigationRef} theme={theme}>
       <DoubleTapBoundary navigationRef={navigationRef}>
