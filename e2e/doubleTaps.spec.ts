@@ -41,6 +41,9 @@ async function doubleTapPoint(
   await page.clock.resume();
 }
 
+// A timer that started before the installation would keep running in `freezeClock`.
+test.beforeEach(({device}) => device.page.clock.install());
+
 test('a double tap on a ticket row does not start the ticket', async ({
   api,
   device: {page},
